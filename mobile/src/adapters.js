@@ -1,0 +1,51 @@
+import { createContext, use } from "react";
+
+/**
+ * @typedef {object} Position
+ * @property {number} lat
+ * @property {number} lng
+ *
+ * @typedef {"undetermined" | "granted" | "denied"} PermissionStatus
+ *
+ * @typedef {object} LocationAdapter
+ * @property {() => Promise<PermissionStatus>} getPermission Never prompts.
+ * @property {() => Promise<PermissionStatus>} requestPermission
+ * @property {() => Promise<Position>} getCurrentPosition Rejects when no fix is available.
+ * @property {(options: { intervalMs: number }, onPosition: (position: Position) => void)
+ *   => Promise<{ remove: () => void }>} watchPosition
+ *   Calls `onPosition` about every `intervalMs` or more often, also while stationary.
+ *
+ * @typedef {object} SecureStoreAdapter Each method can reject while the phone is locked.
+ * @property {(key: string) => Promise<string | null>} getItem
+ * @property {(key: string, value: string) => Promise<void>} setItem
+ * @property {(key: string) => Promise<void>} deleteItem
+ *
+ * @typedef {object} UploadOptions
+ * @property {string} url
+ * @property {string} fileUri A local image, sent as the multipart field `file`.
+ * @property {Record<string, string>} fields
+ * @property {Record<string, string>} headers
+ * @property {AbortSignal} signal
+ * @property {(fraction: number) => void} onProgress
+ *
+ * @callback UploadFileAdapter Resolves for every HTTP status, and rejects without a response.
+ * @param {UploadOptions} options
+ * @returns {Promise<{ status: number, body: string }>}
+ */
+
+/**
+ * The modules that a browser or a test cannot run. Each entry point passes its own to `App`.
+ *
+ * @typedef {object} Adapters
+ * @property {React.ComponentType<object>} MapView Its props are documented in device/map-view.js.
+ * @property {LocationAdapter} location
+ * @property {SecureStoreAdapter} secureStore
+ * @property {UploadFileAdapter} uploadFile
+ */
+
+export const AdaptersContext = createContext(null);
+
+/** @returns {Adapters} */
+export function useAdapters() {
+  return use(AdaptersContext);
+}

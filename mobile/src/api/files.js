@@ -1,0 +1,74 @@
+import { useMutation } from "@tanstack/react-query";
+import { useMemo, useState } from "react";
+
+import { useAdapters } from "@/adapters";
+import { createConnectionError, createResponseError } from "@/api/api-error";
+import { getBaseUrl } from "@/api/base-url";
+import { buildAuthHeaders } from "@/api/client";
+import { shouldRetry } from "@/api/query-client";
+import { handleRejectedToken, useAuthStore } from "@/state/auth-store";
+
+const UPLOAD_TIMEOUT_MS = 60_000;
+
+/** A mutation that takes `{uri, purpose}` and retries twice. `progress` runs from 0 to 1. */
+export function useUploadFile() {
+  const { uploadFile } = useAdapters();
+  const [progress, setProgress] = useState(0);
+  const mutation = useMutation({
+    mutationFn: ({ uri, purpose }) => {
+      setProgress(0);
+      return postFile(uploadFile, { uri, purpose, onProgress: setProgress });
+    },
+    retry: shouldRetry
+  });
+  return { ...mutation, progress };
+}
+
+/** Returns the authenticated image source for a file's `url`, or null without one. */
+export function useFileSource(url) {
+  const token = useAuthStore((state) => state.token);
+  return useMemo(
+    () => (url && token ? { uri: getBaseUrl() + url, headers: buildAuthHeaders(token) } : null),
+    [url, token]
+  );
+}
+
+/**
+ * @param {import("@/adapters").UploadFileAdapter} uploadFile
+ * @returns {Promise<import("./schema").UploadedFile>}
+ */
+export async function postFile(uploadFile, { uri, purpose, onProgress = () => {} }) {
+  const { token } = useAuthStore.getState();
+  const { status, body } = await uploadWithTimeout(uploadFile, {
+    url: `${getBaseUrl()}/files`,
+    fileUri: uri,
+    fields: { purpose },
+    headers: buildAuthHeaders(token),
+    onProgress
+  });
+  const data = parseJsonBody(body);
+  if (status === 401) await handleRejectedToken(token);
+  if (status >= 300 || data === null) throw createResponseError({ status, data });
+  return data;
+}
+
+async function uploadWithTimeout(uploadFile, options) {
+  const controller = new AbortController();
+  const timer = setTimeout(() => controller.abort(), UPLOAD_TIMEOUT_MS);
+  try {
+    return await uploadFile({ ...options, signal: controller.signal });
+  } catch (error) {
+    throw createConnectionError({ isTimeout: controller.signal.aborted, message: error.message });
+  } finally {
+    clearTimeout(timer);
+  }
+}
+
+/** Returns null for a `body` that is not JSON, such as a proxy's error page. */
+function parseJsonBody(body) {
+  try {
+    return JSON.parse(body);
+  } catch {
+    return null;
+  }
+}

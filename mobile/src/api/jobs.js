@@ -1,0 +1,65 @@
+import { useMutation, useQuery } from "@tanstack/react-query";
+
+import { api } from "@/api/client";
+import { refreshQueries, replaceQueryData } from "@/api/query-client";
+import { queryKeys } from "@/api/query-keys";
+import { saveJobPin } from "@/state/job-pin-store";
+
+/** @typedef {import("./schema").Job} Job */
+
+export const openJobsQuery = {
+  queryKey: queryKeys.openJobs,
+  /** @returns {Promise<Job[]>} */
+  queryFn: async ({ signal }) =>
+    (await api.get("/jobs", { params: { status: "open" }, signal })).items
+};
+
+/**
+ * The jobs that are neither completed nor cancelled, in which the user has `role`.
+ *
+ * @param {"customer" | "provider"} role
+ */
+export function useOpenJobs(role) {
+  return useQuery({ ...openJobsQuery, select: (jobs) => jobs.filter((job) => job.role === role) });
+}
+
+export function useJob(jobId) {
+  return useQuery({
+    queryKey: queryKeys.job(jobId),
+    /** @returns {Promise<Job>} */
+    queryFn: ({ signal }) => api.get(`/jobs/${encodeURIComponent(jobId)}`, { signal })
+  });
+}
+
+/**
+ * A mutation whose variables are the body of `POST /jobs/{jobId}/{action}`.
+ *
+ * @param {string} jobId
+ * @param {"arrive" | "start" | "complete" | "cancel" | "regenerate-pin"} action
+ */
+export function useJobAction(jobId, action) {
+  return useMutation({
+    /** @returns {Promise<Job>} */
+    mutationFn: (body = {}) => api.post(`/jobs/${jobId}/${action}`, body),
+    onSuccess: cacheJob,
+    // A refusal means that the cached job is outdated, or that it counted a PIN attempt.
+    onError: (error) => (error.isTransient ? undefined : refreshQueries(queryKeys.job(jobId)))
+  });
+}
+
+export function useRateJob(jobId) {
+  return useMutation({
+    /** @param {import("./schema").RatingCreate} rating */
+    mutationFn: (rating) => api.post(`/jobs/${jobId}/ratings`, rating),
+    onSettled: () => {
+      refreshQueries(queryKeys.job(jobId), queryKeys.jobLists, queryKeys.me);
+    }
+  });
+}
+
+/** Caches a job from a response. Its `pin` goes to the secure store, never to the query cache. */
+export async function cacheJob({ pin, ...job }) {
+  if (pin) await saveJobPin({ jobId: job.id, pin, pinVersion: job.pinVersion });
+  await replaceQueryData(queryKeys.job(job.id), job);
+  refreshQueries(queryKeys.jobLists);
+}

@@ -1,0 +1,79 @@
+import { useMutation, useQuery } from "@tanstack/react-query";
+import { randomUUID } from "expo-crypto";
+import { useRef } from "react";
+
+import { api } from "@/api/client";
+import { cacheJob } from "@/api/jobs";
+import { refreshQueries } from "@/api/query-client";
+import { queryKeys } from "@/api/query-keys";
+import { getRequestPath } from "@/api/requests";
+
+/** @typedef {import("./schema").Offer} Offer */
+
+export function useOffers(requestId) {
+  return useQuery({
+    queryKey: queryKeys.offers(requestId),
+    /** @returns {Promise<Offer[]>} */
+    queryFn: async ({ signal }) =>
+      (await api.get(`${getRequestPath(requestId)}/offers`, { signal })).items
+  });
+}
+
+/** Takes an offer id and resolves to the new job. */
+export function useAcceptOffer(requestId) {
+  return useMutation({
+    mutationFn: (offerId) => api.post(`/offers/${offerId}/accept`),
+    onSuccess: cacheJob,
+    onSettled: () => {
+      refreshRequestQueries(requestId);
+    }
+  });
+}
+
+export function useRejectOffer(requestId) {
+  return useMutation({
+    mutationFn: (offerId) => api.post(`/offers/${offerId}/reject`),
+    onSettled: (_offer, error) => refreshAfterResponse(requestId, error)
+  });
+}
+
+/** Takes a price. A retry at the same price reuses the offer id, so it never creates twice. */
+export function useCreateOffer(requestId) {
+  const unconfirmedOffer = useRef(null);
+  return useMutation({
+    /** @returns {Promise<Offer>} */
+    mutationFn: (price) => {
+      if (unconfirmedOffer.current?.price !== price) {
+        unconfirmedOffer.current = { id: randomUUID(), price };
+      }
+      return api.post(`${getRequestPath(requestId)}/offers`, unconfirmedOffer.current);
+    },
+    onSuccess: () => {
+      unconfirmedOffer.current = null;
+    },
+    onSettled: (_offer, error) => refreshAfterResponse(requestId, error)
+  });
+}
+
+export function useWithdrawOffer(requestId) {
+  return useMutation({
+    mutationFn: (offerId) => api.post(`/offers/${offerId}/withdraw`),
+    onSettled: (_offer, error) => refreshAfterResponse(requestId, error)
+  });
+}
+
+/** Refetches whichever views of a request and its offers are on screen, in either role. */
+export function refreshRequestQueries(requestId) {
+  return refreshQueries(
+    queryKeys.request(requestId),
+    queryKeys.requestLists,
+    queryKeys.offers(requestId),
+    queryKeys.nearbyRequest(requestId),
+    queryKeys.nearbyRequests
+  );
+}
+
+/** After a connection failure a refetch would only delay the error message. */
+async function refreshAfterResponse(requestId, error) {
+  if (!error?.isTransient) await refreshRequestQueries(requestId);
+}

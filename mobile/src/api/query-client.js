@@ -1,0 +1,40 @@
+import { QueryClient } from "@tanstack/react-query";
+
+import { subscribeToSignOut } from "@/state/auth-store";
+
+const MAX_RETRY_COUNT = 2;
+const STALE_TIME_MS = 30_000;
+
+export function shouldRetry(retryCount, error) {
+  return retryCount < MAX_RETRY_COUNT && error.isTransient === true;
+}
+
+export const queryClient = new QueryClient({
+  defaultOptions: {
+    queries: { retry: shouldRetry, staleTime: STALE_TIME_MS },
+    // An offline mutation fails at once, instead of running unannounced after reconnection.
+    mutations: { networkMode: "always" }
+  }
+});
+
+subscribeToSignOut(() => queryClient.clear());
+
+/** Refetches every query whose key starts with one of `queryKeys`. */
+export async function refreshQueries(...queryKeys) {
+  await Promise.all(
+    queryKeys.map(async (queryKey) => {
+      // Invalidation alone reuses an initial fetch in flight, which may predate the change.
+      await queryClient.cancelQueries({ queryKey });
+      await queryClient.invalidateQueries({ queryKey });
+    })
+  );
+}
+
+/** Caches a mutation's response, so that an older fetch in flight cannot overwrite it. */
+export async function replaceQueryData(queryKey, data) {
+  const wasFetching = queryClient.isFetching({ queryKey, exact: true }) > 0;
+  await queryClient.cancelQueries({ queryKey, exact: true });
+  queryClient.setQueryData(queryKey, data);
+  // The cancelled fetch may have been triggered by an event that is newer than `data`.
+  if (wasFetching) queryClient.invalidateQueries({ queryKey, exact: true });
+}

@@ -1,0 +1,26 @@
+/** Keys under "live" hold data that events change. They are refetched after a missed event. */
+export const queryKeys = {
+  config: ["config"],
+  me: ["me"],
+  addressSearch: (params) => ["addresses", "search", params],
+  nearestAddress: (params) => ["addresses", "nearest", params],
+  recentAddresses: ["addresses", "recent"],
+  quote: (input) => ["quote", input],
+
+  live: ["live"],
+  requestLists: ["live", "requests"],
+  openRequests: ["live", "requests", "open"],
+  request: (requestId) => ["live", "request", requestId],
+  offers: (requestId) => ["live", "offers", requestId],
+  jobLists: ["live", "jobs"],
+  openJobs: ["live", "jobs", "open"],
+  job: (jobId) => ["live", "job", jobId],
+  provider: ["live", "provider"],
+  nearbyRequests: ["live", "nearbyRequests"],
+  nearbyRequest: (requestId) => ["live", "nearbyRequest", requestId],
+
+  trackPoint: (jobId) => ["trackPoint", jobId],
+
+  locationPermission: ["device", "locationPermission"],
+  currentPosition: ["device", "currentPosition"]
+};

@@ -1,0 +1,48 @@
+import { router, usePathname } from "expo-router";
+import { useEffect, useRef } from "react";
+
+import { useOpenJobs } from "@/api/jobs";
+import { useOpenRequests } from "@/api/requests";
+import { setRole, useRoleStore } from "@/state/role-store";
+
+/** Opens the user's work in progress. Call it once, in the layout of the signed-in screens. */
+export function useOpenWorkNavigation() {
+  const providerJobId = useOpenJobs("provider").data?.find((job) => job.isActive)?.id;
+  useProviderJobNavigation(providerJobId);
+  useCustomerResume({ hasProviderJob: Boolean(providerJobId) });
+}
+
+/** Opens a provider's active job once: when their offer is accepted, or after a restart. */
+function useProviderJobNavigation(jobId) {
+  const pathname = usePathname();
+  const openedJobId = useRef(null);
+
+  useEffect(() => {
+    if (!jobId || jobId === openedJobId.current) return;
+    openedJobId.current = jobId;
+    setRole("provider");
+
+    const jobPath = `/jobs/${jobId}`;
+    if (pathname.startsWith("/nearby/")) router.replace(jobPath);
+    else if (!pathname.startsWith(jobPath)) router.push(jobPath);
+  }, [jobId, pathname]);
+}
+
+/** After a restart, opens a customer's active job or open request, unless they have navigated. */
+function useCustomerResume({ hasProviderJob }) {
+  const pathname = usePathname();
+  const role = useRoleStore((state) => state.role);
+  const { data: jobs } = useOpenJobs("customer");
+  const { data: requests } = useOpenRequests();
+  const hasResumed = useRef(false);
+
+  useEffect(() => {
+    if (hasResumed.current || !jobs || !requests) return;
+    hasResumed.current = true;
+    if (hasProviderJob || role !== "customer" || pathname !== "/") return;
+
+    const activeJob = jobs.find((job) => job.isActive);
+    if (activeJob) router.push(`/jobs/${activeJob.id}`);
+    else if (requests.length > 0) router.push(`/requests/${requests[0].id}`);
+  }, [jobs, requests, hasProviderJob, role, pathname]);
+}

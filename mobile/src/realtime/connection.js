@@ -1,0 +1,51 @@
+import { focusManager } from "@tanstack/react-query";
+
+import { getBaseUrl } from "@/api/base-url";
+import { fetchEvents } from "@/api/events";
+import { refreshQueries } from "@/api/query-client";
+import { queryKeys } from "@/api/query-keys";
+import { applyEvent } from "@/realtime/apply-event";
+import { createEventReplay } from "@/realtime/event-replay";
+import { openSocket } from "@/realtime/socket";
+import { handleRejectedToken } from "@/state/auth-store";
+
+let socket = null;
+
+/** Opens the app's one socket and feeds its events to the query cache. Returns a stop function. */
+export function startRealtime(token) {
+  const replay = createEventReplay({
+    fetchEvents,
+    onEvent: applyEvent,
+    onResync: () => refreshQueries(queryKeys.live)
+  });
+
+  function handleMessage(message) {
+    if (message.type === "heartbeat") replay.receiveLatestEventId(message.data.latestEventId);
+    else if (message.id) replay.receiveEvent(message);
+    else applyEvent(message);
+  }
+
+  socket = openSocket({
+    url: `${getBaseUrl().replace(/^http/, "ws")}/ws`,
+    token,
+    onMessage: handleMessage,
+    // The events of the nearby list are transient, so replay does not cover them.
+    onReconnect: () => refreshQueries(queryKeys.nearbyRequests),
+    onUnauthorized: () => handleRejectedToken(token)
+  });
+  const unsubscribeFromFocus = focusManager.subscribe((isForeground) => {
+    if (isForeground) socket.reconnectNow();
+  });
+
+  return function stopRealtime() {
+    unsubscribeFromFocus();
+    replay.stop();
+    socket.close();
+    socket = null;
+  };
+}
+
+/** Returns false if `message` was not sent because the socket is not connected. */
+export function sendSocketMessage(message) {
+  return socket?.send(message) ?? false;
+}
