@@ -1,0 +1,39 @@
+const path = require("node:path");
+
+const UNTRANSPILED_PACKAGES = [
+  "@?react-native",
+  "@?expo",
+  "@react-navigation",
+  "standard-navigation",
+  "@shopify/flash-list",
+  "sonner-native"
+];
+
+/** Returns one Jest project per phone platform. */
+function createProjects({ testMatch, setupFile }) {
+  return ["ios", "android"].map((platform) => ({
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    rootDir: path.dirname(__dirname),
+    resolver: "react-native-worklets/jest/resolver.js",
+    testMatch,
+    setupFilesAfterEnv: ["<rootDir>/test/native-mocks.js", "<rootDir>/test/setup.js", setupFile],
+    transformIgnorePatterns: [
+      `/node_modules/(?!${UNTRANSPILED_PACKAGES.join("|")})`,
+      "/node_modules/(react-native-reanimated/plugin|@react-native/babel-preset)/"
+    ],
+    moduleNameMapper: {
+      "^@/(.*)$": "<rootDir>/src/$1",
+      "^@test/(.*)$": "<rootDir>/test/$1",
+      "^lucide-react-native/icons/(.*)$": path.join(
+        path.dirname(require.resolve("lucide-react-native")),
+        "icons/$1.js"
+      ),
+      // The Node builds: the React Native builds of these packages cannot open a connection here.
+      "^axios$": require.resolve("axios"),
+      "^ws$": require.resolve("ws")
+    }
+  }));
+}
+
+module.exports = { createProjects };

@@ -1,0 +1,18 @@
+import { httpClient } from "@/api/client";
+
+import { buildConfig, buildPage } from "./factories";
+import { fakeApi } from "./fake-api";
+import { FakeWebSocket } from "./fake-web-socket";
+
+process.env.EXPO_PUBLIC_API_URL = "https://api.trato.test";
+httpClient.defaults.adapter = fakeApi.handleRequest;
+global.WebSocket = FakeWebSocket;
+
+beforeEach(() => {
+  FakeWebSocket.instances = [];
+  fakeApi.reset();
+  fakeApi.on("GET /config", buildConfig());
+  fakeApi.on("GET /addresses/recent", buildPage());
+  fakeApi.on("GET /requests", buildPage());
+  fakeApi.on("GET /jobs", buildPage());
+});
