@@ -1,0 +1,20 @@
+import { useTranslation } from "react-i18next";
+
+import { getErrorMessage } from "@/i18n/error-messages";
+
+import { Banner } from "./banner";
+
+/** Shows a failed call in the user's words. It renders nothing when `error` is null. */
+export function ErrorBanner({ error, onRetry }) {
+  const { t } = useTranslation();
+  if (!error) return null;
+
+  return (
+    <Banner
+      tone="error"
+      message={getErrorMessage(error)}
+      actionLabel={t("retry")}
+      onAction={onRetry}
+    />
+  );
+}

@@ -1,0 +1,92 @@
+import { useState } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { useAdapters } from "@/adapters";
+import { useConfig } from "@/api/config";
+import { colors, MIN_TOUCH_SIZE, radii, shadows, spacing } from "@/design/tokens";
+
+import { BackButton } from "./back-button";
+import { Row } from "./row";
+import { ScreenFrame, useBottomInset } from "./screen-frame";
+
+const HEADER_HEIGHT = MIN_TOUCH_SIZE + 2 * spacing.sm;
+
+/**
+ * The scaffold of a screen with a full-screen map. `children` scroll in a bottom panel above the
+ * pinned `footer`. `mapProps` and `mapChildren` go to the map adapter's MapView, and `mapOverlay`
+ * is laid over the part of the map that the header and the panel leave visible.
+ */
+export function MapScreen({
+  mapProps,
+  mapChildren,
+  mapOverlay,
+  hasBackButton,
+  onBack,
+  headerLeading,
+  headerAction,
+  footer,
+  hasTabBar,
+  children
+}) {
+  const { MapView } = useAdapters().map;
+  const { data: config } = useConfig();
+  const { top } = useSafeAreaInsets();
+  const bottomInset = useBottomInset(hasTabBar);
+  const [panelHeight, setPanelHeight] = useState(0);
+
+  return (
+    <View style={styles.screen}>
+      <MapView
+        {...mapProps}
+        center={mapProps?.center ?? config.mapCentre}
+        padding={{ top: top + HEADER_HEIGHT, bottom: panelHeight }}
+      >
+        {mapChildren}
+      </MapView>
+      <ScreenFrame bottomInset={bottomInset}>
+        <Row style={styles.header}>
+          <View>{hasBackButton ? <BackButton floating onPress={onBack} /> : headerLeading}</View>
+          {headerAction}
+        </Row>
+        <View style={styles.overlay}>{mapOverlay}</View>
+        <View
+          onLayout={(event) => setPanelHeight(Math.round(event.nativeEvent.layout.height))}
+          style={[styles.panel, { paddingBottom: bottomInset }]}
+        >
+          <ScrollView
+            alwaysBounceVertical={false}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
+            {children}
+          </ScrollView>
+          {footer && <View style={styles.footer}>{footer}</View>}
+        </View>
+      </ScreenFrame>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.background },
+  header: {
+    minHeight: HEADER_HEIGHT,
+    justifyContent: "space-between",
+    paddingHorizontal: spacing.md,
+    pointerEvents: "box-none"
+  },
+  overlay: { flex: 1, pointerEvents: "box-none" },
+  panel: {
+    flexShrink: 1,
+    maxHeight: "74%",
+    borderTopLeftRadius: radii.lg,
+    borderTopRightRadius: radii.lg,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.panel,
+    boxShadow: shadows.panel
+  },
+  content: { gap: spacing.sm, padding: spacing.md },
+  footer: { gap: spacing.xs, paddingHorizontal: spacing.md, paddingBottom: spacing.md }
+});

@@ -1,0 +1,36 @@
+import Star from "lucide-react-native/icons/star";
+import { useTranslation } from "react-i18next";
+
+import { colors, iconSizes, spacing } from "@/design/tokens";
+import { formatRating } from "@/i18n/formats";
+
+import { AppText } from "./app-text";
+import { Row } from "./row";
+
+export function RatingSummary({ ratingAvg, ratingCount }) {
+  const { t } = useTranslation();
+
+  if (!ratingCount) {
+    return (
+      <AppText variant="caption" tone="muted">
+        {t("noRatings")}
+      </AppText>
+    );
+  }
+
+  const rating = formatRating(ratingAvg);
+
+  return (
+    <Row
+      accessible
+      accessibilityLabel={t("rating", { rating, count: ratingCount })}
+      gap={spacing.xxs}
+    >
+      <Star color={colors.warning} fill={colors.warning} size={iconSizes.sm} />
+      <AppText variant="label">{rating}</AppText>
+      <AppText variant="caption" tone="muted">
+        ({ratingCount})
+      </AppText>
+    </Row>
+  );
+}

@@ -1,0 +1,57 @@
+import dayjs from "dayjs";
+
+import { i18n } from "./index";
+
+const METERS_PER_KM = 1000;
+const MINUTES_PER_HOUR = 60;
+const SECONDS_PER_MINUTE = 60;
+
+// Hermes delegates Intl to the operating system, whose number formats differ between versions.
+function formatNumber(value, fractionDigits) {
+  const [integerPart, fractionPart] = value.toFixed(fractionDigits).split(".");
+  const groupedPart = integerPart.replace(/\B(?=(\d{3})+$)/g, i18n.t("formats.groupSeparator"));
+  return fractionPart
+    ? groupedPart + i18n.t("formats.decimalSeparator") + fractionPart
+    : groupedPart;
+}
+
+/**
+ * Formats `amount`, in minor units, with decimals only where it has a fraction: $265, $212.50.
+ *
+ * @param {number} amount
+ * @param {{currencySymbol: string, currencyMinorDigits: number}} currency
+ */
+export function formatPrice(amount, { currencySymbol, currencyMinorDigits }) {
+  const majorUnits = amount / 10 ** currencyMinorDigits;
+  const fractionDigits = Number.isInteger(majorUnits) ? 0 : currencyMinorDigits;
+  return `${currencySymbol}${formatNumber(majorUnits, fractionDigits)}`;
+}
+
+/** Formats `distanceKm` to the nearest 10 m below one kilometre, and to 0.1 km above. */
+export function formatDistance(distanceKm) {
+  const meters = Math.round((distanceKm * METERS_PER_KM) / 10) * 10;
+  return meters < METERS_PER_KM ? `${meters} m` : `${formatNumber(distanceKm, 1)} km`;
+}
+
+export function formatDuration(durationMin) {
+  const hours = Math.floor(durationMin / MINUTES_PER_HOUR);
+  const minutes = durationMin % MINUTES_PER_HOUR;
+  if (hours === 0) return `${minutes} min`;
+  return minutes === 0 ? `${hours} h` : `${hours} h ${minutes} min`;
+}
+
+/** Formats a whole number of seconds as m:ss. */
+export function formatCountdown(totalSeconds) {
+  const minutes = Math.floor(totalSeconds / SECONDS_PER_MINUTE);
+  const seconds = totalSeconds % SECONDS_PER_MINUTE;
+  return `${minutes}:${String(seconds).padStart(2, "0")}`;
+}
+
+/** Formats the time of day of an ISO 8601 `timestamp` in the phone's time zone. */
+export function formatTime(timestamp) {
+  return dayjs(timestamp).format(i18n.t("formats.time"));
+}
+
+export function formatRating(ratingAvg) {
+  return formatNumber(ratingAvg, 1);
+}
