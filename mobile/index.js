@@ -2,11 +2,11 @@ import { registerRootComponent } from "expo";
 
 import { App } from "@/app";
 import { location } from "@/device/location";
-import { MapView } from "@/device/map-view";
+import { map } from "@/device/map-view";
 import { secureStore } from "@/device/secure-store";
 import { uploadFile } from "@/device/upload-file";
 
 /** @type {import("@/adapters").Adapters} */
-const adapters = { MapView, location, secureStore, uploadFile };
+const adapters = { map, location, secureStore, uploadFile };
 
 registerRootComponent(() => <App adapters={adapters} />);

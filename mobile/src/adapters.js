@@ -37,7 +37,8 @@ import { createContext, use } from "react";
  * The modules that a browser or a test cannot run. Each entry point passes its own to `App`.
  *
  * @typedef {object} Adapters
- * @property {React.ComponentType<object>} MapView Its props are documented in device/map-view.js.
+ * @property {{ MapView: React.ComponentType, ProviderMarker: React.ComponentType }} map
+ *   Their props are documented in device/map-view.js.
  * @property {LocationAdapter} location
  * @property {SecureStoreAdapter} secureStore
  * @property {UploadFileAdapter} uploadFile

@@ -10,6 +10,7 @@ export function buildPage(items = []) {
 export function buildConfig(overrides) {
   return {
     currency: "UYU",
+    currencySymbol: "$",
     currencyMinorDigits: 2,
     country: "UY",
     emergencyNumber: "911",

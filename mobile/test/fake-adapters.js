@@ -5,7 +5,7 @@ import { TEATRO_SOLIS } from "./factories";
 /** @returns {import("@/adapters").Adapters} */
 export function createFakeAdapters(overrides = {}) {
   return {
-    MapView: FakeMapView,
+    map: { MapView: FakeMapView, ProviderMarker: FakeProviderMarker },
     location: createFakeLocation(),
     secureStore: createFakeSecureStore(),
     uploadFile: jest.fn(async () => ({ status: 201, body: '{"url": "/files/uploaded"}' })),
@@ -53,4 +53,8 @@ export function createFakeSecureStore() {
 /** Exposes the map's props on an element with the test id "map". */
 function FakeMapView(props) {
   return <View {...props} testID="map" />;
+}
+
+function FakeProviderMarker(props) {
+  return <View {...props} testID="provider-marker" />;
 }

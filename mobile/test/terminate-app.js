@@ -1,0 +1,18 @@
+import { cleanup } from "@testing-library/react-native";
+
+import { queryClient } from "@/api/query-client";
+import { useAuthStore } from "@/state/auth-store";
+import { useJobPinStore } from "@/state/job-pin-store";
+import { useRequestDraftStore } from "@/state/request-draft-store";
+import { useRoleStore } from "@/state/role-store";
+
+const STORES = [useAuthStore, useJobPinStore, useRequestDraftStore, useRoleStore];
+
+/** Discards what a killed process would lose: the rendered tree and all state in memory. */
+export function terminateApp() {
+  cleanup();
+  queryClient.clear();
+  // Detaches the store from the user's key, so that the reset leaves the stored role intact.
+  useRoleStore.persist.setOptions({ name: "role" });
+  for (const store of STORES) store.setState(store.getInitialState(), true);
+}
