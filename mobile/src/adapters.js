@@ -38,7 +38,7 @@ import { createContext, use } from "react";
  *
  * @typedef {object} Adapters
  * @property {{ MapView: React.ComponentType, ProviderMarker: React.ComponentType }} map
- *   Their props are documented in device/map-view.js.
+ *   Their props are documented in components/map/map-contract.js.
  * @property {LocationAdapter} location
  * @property {SecureStoreAdapter} secureStore
  * @property {UploadFileAdapter} uploadFile

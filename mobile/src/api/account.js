@@ -25,7 +25,7 @@ export function useUpdateMe() {
 
 export function useReplaceEmergencyContacts() {
   return useMutation({
-    /** @param {import("./schema").EmergencyContact[]} contacts */
+    /** @param {import("./schema").EmergencyContactInput[]} contacts */
     mutationFn: (contacts) => api.put("/me/emergency-contacts", { items: contacts }),
     onSuccess: () => refreshQueries(queryKeys.me)
   });

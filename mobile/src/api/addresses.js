@@ -4,7 +4,7 @@ import { api } from "@/api/client";
 import { queryKeys } from "@/api/query-keys";
 import { useDebouncedValue } from "@/api/use-debounced-value";
 
-/** @typedef {import("./schema").Address} Address */
+/** @typedef {import("./schema").Location} Address */
 
 export const MIN_ADDRESS_QUERY_LENGTH = 2;
 const SEARCH_DEBOUNCE_MS = 200;

@@ -11,7 +11,7 @@ export function useSendCode() {
 
 export function useVerifyCode() {
   return useMutation({
-    /** @returns {Promise<import("./schema").Session>} */
+    /** @returns {Promise<import("./schema").SignInResult>} */
     mutationFn: ({ phone, code }) => api.post("/auth/verify", { phone, code }),
     onSuccess: ({ token, user }) => {
       queryClient.setQueryData(queryKeys.me, user);

@@ -7,7 +7,7 @@ import { handleRejectedToken, useAuthStore } from "@/state/auth-store";
 
 const REQUEST_TIMEOUT_MS = 15_000;
 
-export const httpClient = create({
+const httpClient = create({
   timeout: REQUEST_TIMEOUT_MS,
   transitional: { clarifyTimeoutError: true }
 });

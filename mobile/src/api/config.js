@@ -9,7 +9,7 @@ const CONFIG_STALE_TIME_MS = 60 * 60 * 1000;
 export function useConfig() {
   return useQuery({
     queryKey: queryKeys.config,
-    /** @returns {Promise<import("./schema").Config>} */
+    /** @returns {Promise<import("./schema").RegionConfig>} */
     queryFn: ({ signal }) => api.get("/config", { signal }),
     staleTime: CONFIG_STALE_TIME_MS
   });

@@ -5,13 +5,13 @@ import { refreshQueries, replaceQueryData } from "@/api/query-client";
 import { queryKeys } from "@/api/query-keys";
 import { saveJobPin } from "@/state/job-pin-store";
 
-/** @typedef {import("./schema").Job} Job */
+/** @typedef {import("./schema").JobDetail} JobDetail */
 
-export const openJobsQuery = {
+const openJobsQuery = {
   queryKey: queryKeys.openJobs,
-  /** @returns {Promise<Job[]>} */
+  /** @returns {Promise<import("./schema").JobSummary[]>} */
   queryFn: async ({ signal }) =>
-    (await api.get("/jobs", { params: { status: "open" }, signal })).items
+    (await api.get("/jobs", { params: { state: "open" }, signal })).items
 };
 
 /**
@@ -23,10 +23,15 @@ export function useOpenJobs(role) {
   return useQuery({ ...openJobsQuery, select: (jobs) => jobs.filter((job) => job.role === role) });
 }
 
+/** The job that the user is carrying out as a provider, or undefined. There is at most one. */
+export function useActiveProviderJob() {
+  return useOpenJobs("provider").data?.find((job) => job.isActive);
+}
+
 export function useJob(jobId) {
   return useQuery({
     queryKey: queryKeys.job(jobId),
-    /** @returns {Promise<Job>} */
+    /** @returns {Promise<JobDetail>} */
     queryFn: ({ signal }) => api.get(`/jobs/${encodeURIComponent(jobId)}`, { signal })
   });
 }
@@ -35,11 +40,11 @@ export function useJob(jobId) {
  * A mutation whose variables are the body of `POST /jobs/{jobId}/{action}`.
  *
  * @param {string} jobId
- * @param {"arrive" | "start" | "complete" | "cancel" | "regenerate-pin"} action
+ * @param {"arrive" | "start" | "pick-up" | "complete" | "cancel" | "regenerate-pin"} action
  */
 export function useJobAction(jobId, action) {
   return useMutation({
-    /** @returns {Promise<Job>} */
+    /** @returns {Promise<JobDetail>} */
     mutationFn: (body = {}) => api.post(`/jobs/${jobId}/${action}`, body),
     onSuccess: cacheJob,
     // A refusal means that the cached job is outdated, or that it counted a PIN attempt.

@@ -8,12 +8,10 @@ import { refreshQueries } from "@/api/query-client";
 import { queryKeys } from "@/api/query-keys";
 import { getRequestPath } from "@/api/requests";
 
-/** @typedef {import("./schema").Offer} Offer */
-
 export function useOffers(requestId) {
   return useQuery({
     queryKey: queryKeys.offers(requestId),
-    /** @returns {Promise<Offer[]>} */
+    /** @returns {Promise<import("./schema").OfferDetail[]>} */
     queryFn: async ({ signal }) =>
       (await api.get(`${getRequestPath(requestId)}/offers`, { signal })).items
   });
@@ -41,7 +39,7 @@ export function useRejectOffer(requestId) {
 export function useCreateOffer(requestId) {
   const unconfirmedOffer = useRef(null);
   return useMutation({
-    /** @returns {Promise<Offer>} */
+    /** @returns {Promise<import("./schema").OfferDetail>} */
     mutationFn: (price) => {
       if (unconfirmedOffer.current?.price !== price) {
         unconfirmedOffer.current = { id: randomUUID(), price };
@@ -68,7 +66,6 @@ export function refreshRequestQueries(requestId) {
     queryKeys.request(requestId),
     queryKeys.requestLists,
     queryKeys.offers(requestId),
-    queryKeys.nearbyRequest(requestId),
     queryKeys.nearbyRequests
   );
 }

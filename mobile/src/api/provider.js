@@ -4,12 +4,12 @@ import { api } from "@/api/client";
 import { refreshQueries, replaceQueryData } from "@/api/query-client";
 import { queryKeys } from "@/api/query-keys";
 
-/** @typedef {import("./schema").NearbyRequest} NearbyRequest */
+const NEARBY_REFETCH_INTERVAL_MS = 60_000;
 
 export function useProvider({ enabled = true } = {}) {
   return useQuery({
     queryKey: queryKeys.provider,
-    /** @returns {Promise<import("./schema").Provider>} */
+    /** @returns {Promise<import("./schema").ProviderDetail>} */
     queryFn: ({ signal }) => api.get("/provider", { signal }),
     enabled
   });
@@ -32,20 +32,14 @@ export async function updateAvailability(availability) {
   await cacheProvider(await api.put("/provider/availability", availability));
 }
 
-export function useNearbyRequests() {
+export function useNearbyRequests({ enabled }) {
   return useQuery({
     queryKey: queryKeys.nearbyRequests,
-    /** @returns {Promise<NearbyRequest[]>} */
-    queryFn: async ({ signal }) => (await api.get("/provider/requests", { signal })).items
-  });
-}
-
-export function useNearbyRequest(requestId) {
-  return useQuery({
-    queryKey: queryKeys.nearbyRequest(requestId),
-    /** @returns {Promise<NearbyRequest>} */
-    queryFn: ({ signal }) =>
-      api.get(`/provider/requests/${encodeURIComponent(requestId)}`, { signal })
+    /** @returns {Promise<import("./schema").RequestDetail[]>} */
+    queryFn: async ({ signal }) => (await api.get("/provider/requests", { signal })).items,
+    enabled,
+    // Events cover new and closed requests, but not those that the provider drives toward.
+    refetchInterval: NEARBY_REFETCH_INTERVAL_MS
   });
 }
 

@@ -17,7 +17,6 @@ export const queryKeys = {
   job: (jobId) => ["live", "job", jobId],
   provider: ["live", "provider"],
   nearbyRequests: ["live", "nearbyRequests"],
-  nearbyRequest: (requestId) => ["live", "nearbyRequest", requestId],
 
   trackPoint: (jobId) => ["trackPoint", jobId],
 

@@ -4,12 +4,12 @@ import { api } from "@/api/client";
 import { refreshQueries, replaceQueryData } from "@/api/query-client";
 import { queryKeys } from "@/api/query-keys";
 
-/** @typedef {import("./schema").Request} Request */
+/** @typedef {import("./schema").RequestDetail} RequestDetail */
 
 export function useOpenRequests() {
   return useQuery({
     queryKey: queryKeys.openRequests,
-    /** @returns {Promise<Request[]>} */
+    /** @returns {Promise<RequestDetail[]>} */
     queryFn: async ({ signal }) =>
       (await api.get("/requests", { params: { status: "open" }, signal })).items
   });
@@ -18,7 +18,7 @@ export function useOpenRequests() {
 export function useRequest(requestId) {
   return useQuery({
     queryKey: queryKeys.request(requestId),
-    /** @returns {Promise<Request>} */
+    /** @returns {Promise<RequestDetail>} */
     queryFn: ({ signal }) => api.get(getRequestPath(requestId), { signal })
   });
 }

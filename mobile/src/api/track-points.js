@@ -4,11 +4,11 @@ import { api } from "@/api/client";
 import { queryClient } from "@/api/query-client";
 import { queryKeys } from "@/api/query-keys";
 
-/** @typedef {import("./schema").TrackPoint} TrackPoint */
+/** @typedef {import("./schema").Position} TrackPoint */
 
 /**
  * @param {TrackPoint[]} points
- * @returns {Promise<import("./schema").TrackingStatus>}
+ * @returns {Promise<import("./schema").TrackPointReceipt>}
  */
 export function postTrackPoints(points) {
   return api.post("/track-points", { points });

@@ -4,7 +4,7 @@ import { getServerTime } from "@/api/server-clock";
 import { cacheTrackPoint, postTrackPoints } from "@/api/track-points";
 import { sendSocketMessage } from "@/realtime/connection";
 
-const REPORT_INTERVALS_MS = { job: 5000, online: 30_000 };
+const REPORT_INTERVALS_MS = { job: 5000, availability: 30_000 };
 // A fix that arrives slightly early must not postpone the report by a whole interval.
 const INTERVAL_TOLERANCE_MS = 500;
 
@@ -12,7 +12,7 @@ const INTERVAL_TOLERANCE_MS = 500;
  * Reports the device's position at the interval of `trackingMode`. Returns a stop function.
  *
  * @param {import("@/adapters").LocationAdapter} location
- * @param {{ trackingMode: "job" | "online", jobId?: string }} options
+ * @param {{ trackingMode: "job" | "availability", jobId?: string }} options
  */
 export function startPositionReporting(location, { trackingMode, jobId }) {
   const intervalMs = REPORT_INTERVALS_MS[trackingMode];

@@ -2,7 +2,7 @@ import { useEffect } from "react";
 
 import { useAdapters } from "@/adapters";
 import { useMe } from "@/api/account";
-import { useOpenJobs } from "@/api/jobs";
+import { useActiveProviderJob } from "@/api/jobs";
 import { useProvider } from "@/api/provider";
 import { startPositionReporting } from "@/location/position-reporter";
 import { useLocationPermission } from "@/location/use-location-permission";
@@ -13,13 +13,15 @@ export function usePositionReporting() {
   const { status: permissionStatus } = useLocationPermission();
   const { data: me } = useMe();
   const { data: provider } = useProvider({ enabled: me?.roles.includes("provider") ?? false });
-  const { data: jobs } = useOpenJobs("provider");
+  const jobId = useActiveProviderJob()?.id;
 
-  const jobId = jobs?.find((job) => job.isActive)?.id;
   const shouldReport = permissionStatus === "granted" && Boolean(jobId || provider?.online);
 
   useEffect(() => {
     if (!shouldReport) return;
-    return startPositionReporting(location, { trackingMode: jobId ? "job" : "online", jobId });
+    return startPositionReporting(location, {
+      trackingMode: jobId ? "job" : "availability",
+      jobId
+    });
   }, [location, shouldReport, jobId]);
 }

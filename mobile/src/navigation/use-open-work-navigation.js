@@ -1,31 +1,31 @@
 import { router, usePathname } from "expo-router";
 import { useEffect, useRef } from "react";
 
-import { useOpenJobs } from "@/api/jobs";
+import { useActiveProviderJob, useOpenJobs } from "@/api/jobs";
 import { useOpenRequests } from "@/api/requests";
 import { setRole, useRoleStore } from "@/state/role-store";
 
 /** Opens the user's work in progress. Call it once, in the layout of the signed-in screens. */
 export function useOpenWorkNavigation() {
-  const providerJobId = useOpenJobs("provider").data?.find((job) => job.isActive)?.id;
-  useProviderJobNavigation(providerJobId);
-  useCustomerResume({ hasProviderJob: Boolean(providerJobId) });
+  const providerJob = useActiveProviderJob();
+  useProviderJobNavigation(providerJob);
+  useCustomerResume({ hasProviderJob: Boolean(providerJob) });
 }
 
 /** Opens a provider's active job once: when their offer is accepted, or after a restart. */
-function useProviderJobNavigation(jobId) {
+function useProviderJobNavigation(job) {
   const pathname = usePathname();
   const openedJobId = useRef(null);
 
   useEffect(() => {
-    if (!jobId || jobId === openedJobId.current) return;
-    openedJobId.current = jobId;
+    if (!job || job.id === openedJobId.current) return;
+    openedJobId.current = job.id;
     setRole("provider");
 
-    const jobPath = `/jobs/${jobId}`;
-    if (pathname.startsWith("/nearby/")) router.replace(jobPath);
-    else if (!pathname.startsWith(jobPath)) router.push(jobPath);
-  }, [jobId, pathname]);
+    const jobPath = `/jobs/${job.id}`;
+    // The screen of the job's request redirects to the job by itself.
+    if (pathname !== jobPath && pathname !== `/nearby/${job.requestId}`) router.push(jobPath);
+  }, [job, pathname]);
 }
 
 /** After a restart, opens a customer's active job or open request, unless they have navigated. */

@@ -5,8 +5,8 @@ import { cacheTrackPoint } from "@/api/track-points";
 
 // Stored events carry ids, so their handlers refetch. Transient events carry the data itself.
 const EVENT_HANDLERS = {
-  "offer.new": ({ requestId }) => refreshOffers(requestId),
-  "offer.update": ({ requestId }) => refreshOffers(requestId),
+  "offer.new": ({ requestId }) => refreshRequestQueries(requestId),
+  "offer.update": ({ requestId }) => refreshRequestQueries(requestId),
   "request.update": ({ requestId }) => refreshRequestQueries(requestId),
   "job.status": ({ jobId }) =>
     refreshQueries(queryKeys.job(jobId), queryKeys.jobLists, queryKeys.nearbyRequests),
@@ -22,15 +22,7 @@ export function applyEvent({ type, data }) {
   EVENT_HANDLERS[type]?.(data);
 }
 
-function refreshOffers(requestId) {
-  refreshQueries(
-    queryKeys.offers(requestId),
-    queryKeys.nearbyRequest(requestId),
-    queryKeys.nearbyRequests
-  );
-}
-
-/** @param {import("@/api/schema").NearbyRequest} request */
+/** @param {import("@/api/schema").RequestDetail} request */
 function upsertNearbyRequest(request) {
   updateNearbyRequests((requests) =>
     // A new request is appended, so that no card moves under the provider's finger.
@@ -38,12 +30,12 @@ function upsertNearbyRequest(request) {
       ? requests.map((cached) => (cached.id === request.id ? request : cached))
       : [...requests, request]
   );
-  refreshQueries(queryKeys.nearbyRequest(request.id));
+  refreshQueries(queryKeys.request(request.id));
 }
 
 function removeNearbyRequest(requestId) {
   updateNearbyRequests((requests) => requests.filter(({ id }) => id !== requestId));
-  refreshQueries(queryKeys.nearbyRequest(requestId));
+  refreshQueries(queryKeys.request(requestId));
 }
 
 function updateNearbyRequests(update) {

@@ -1,0 +1,48 @@
+import Navigation from "lucide-react-native/icons/navigation";
+import { useTranslation } from "react-i18next";
+
+import { spacing } from "@/design/tokens";
+
+import { AppText } from "./app-text";
+import { PersonSummary } from "./person-summary";
+import { RouteSummary } from "./route-summary";
+import { Row } from "./row";
+import { StatusPill } from "./status-pill";
+import { useFormats } from "./use-formats";
+
+/**
+ * What a provider weighs before offering: customer, price, route and distances.
+ *
+ * @param {{ request: import("@/api/schema").RequestDetail, addressLineCount?: number }} props
+ */
+export function RequestOverview({ request, addressLineCount }) {
+  const { t } = useTranslation();
+  const { formatPrice, formatDistance, formatDuration } = useFormats();
+  const tripFacts = [
+    t(`services.${request.service}`),
+    formatDistance(request.distanceKm),
+    formatDuration(request.durationMin)
+  ];
+
+  return (
+    <>
+      <PersonSummary
+        person={request.customer}
+        trailing={<AppText variant="price">{formatPrice(request.offeredPrice)}</AppText>}
+      />
+      <RouteSummary {...request} numberOfLines={addressLineCount} />
+      <Row wrap gap={spacing.xs}>
+        {request.pickupDistanceKm !== null && (
+          <StatusPill
+            tone="live"
+            icon={Navigation}
+            label={t("requestDetail:pickupDistance", {
+              distance: formatDistance(request.pickupDistanceKm)
+            })}
+          />
+        )}
+        <StatusPill label={tripFacts.join(" · ")} />
+      </Row>
+    </>
+  );
+}

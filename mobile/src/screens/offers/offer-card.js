@@ -1,0 +1,95 @@
+import Clock from "lucide-react-native/icons/clock";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { AppText } from "@/components/app-text";
+import { Button } from "@/components/button";
+import { Card } from "@/components/card";
+import { PersonSummary } from "@/components/person-summary";
+import { Row } from "@/components/row";
+import { StatusPill } from "@/components/status-pill";
+import { useFormats } from "@/components/use-formats";
+import { VehicleSummary } from "@/components/vehicle-summary";
+import { MIN_TOUCH_SIZE, spacing } from "@/design/tokens";
+
+/**
+ * @param {object} props
+ * @param {import("@/api/schema").OfferDetail} props.offer
+ * @param {number} props.offeredPrice The customer's price.
+ * @param {string | null} props.acceptingOfferId The offer whose acceptance is in flight.
+ */
+export function OfferCard({ offer, offeredPrice, acceptingOfferId, onAccept, onReject }) {
+  const { t } = useTranslation("offers");
+  const { formatPrice, formatDuration } = useFormats();
+  const { provider } = offer;
+  const price = formatPrice(offer.price);
+  const isAccepting = acceptingOfferId !== null;
+
+  return (
+    <Card>
+      <Row>
+        <View style={styles.price}>
+          <AppText variant="price" tone={offer.status === "pending" ? "default" : "muted"}>
+            {price}
+          </AppText>
+          <PriceDifference amount={offer.price - offeredPrice} />
+        </View>
+        <StatusPill
+          tone="live"
+          icon={Clock}
+          label={t("eta", { duration: formatDuration(offer.etaMin) })}
+        />
+      </Row>
+      <PersonSummary
+        isVerified
+        person={provider}
+        detail={t("job:tripCount", { count: provider.tripCount })}
+      />
+      <VehicleSummary vehicle={offer.vehicle} />
+      <Row gap={spacing.xs} style={styles.actions}>
+        {offer.status === "pending" ? (
+          <>
+            <Button
+              compact
+              variant="secondary"
+              label={t("reject")}
+              accessibilityLabel={t("rejectLabel", { name: provider.name })}
+              disabled={isAccepting}
+              onPress={onReject}
+              style={styles.rejectButton}
+            />
+            <Button
+              compact
+              label={t("accept")}
+              accessibilityLabel={t("acceptLabel", { name: provider.name, price })}
+              disabled={isAccepting && acceptingOfferId !== offer.id}
+              onPress={onAccept}
+              style={styles.acceptButton}
+            />
+          </>
+        ) : (
+          <StatusPill label={t(`status.${offer.status}`)} />
+        )}
+      </Row>
+    </Card>
+  );
+}
+
+function PriceDifference({ amount }) {
+  const { t } = useTranslation("offers", { keyPrefix: "difference" });
+  const { formatPrice } = useFormats();
+  const direction = amount > 0 ? "above" : "below";
+  return (
+    <AppText variant="caption" tone={amount > 0 ? "warning" : "success"}>
+      {amount === 0 ? t("none") : t(direction, { amount: formatPrice(Math.abs(amount)) })}
+    </AppText>
+  );
+}
+
+const styles = StyleSheet.create({
+  price: { flex: 1 },
+  // A card keeps its height when a status replaces its buttons.
+  actions: { minHeight: MIN_TOUCH_SIZE, justifyContent: "center" },
+  rejectButton: { flexGrow: 1, flexShrink: 1 },
+  acceptButton: { flexGrow: 4, flexShrink: 1 }
+});

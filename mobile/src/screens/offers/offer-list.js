@@ -1,0 +1,86 @@
+import { FlashList } from "@shopify/flash-list";
+import Radar from "lucide-react-native/icons/radar";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { useOffers, useRejectOffer } from "@/api/offers";
+import { Chip } from "@/components/chip";
+import { EmptyState } from "@/components/empty-state";
+import { ListSeparator } from "@/components/list-separator";
+import { QueryState } from "@/components/query-state";
+import { Row } from "@/components/row";
+import { useAnnouncement } from "@/components/use-announcement";
+import { spacing } from "@/design/tokens";
+
+import { OfferCard } from "./offer-card";
+import { RequestCard } from "./request-card";
+import { SORT_KEYS, useOfferOrder } from "./use-offer-order";
+
+export function OfferList({ request, acceptingOfferId, onAccept }) {
+  const { t } = useTranslation("offers");
+  const offersQuery = useOffers(request.id);
+  const rejectOffer = useRejectOffer(request.id);
+  const { offers, sortKey, sortOffers } = useOfferOrder(offersQuery.data);
+
+  const pendingCount = offers.filter(({ status }) => status === "pending").length;
+  useAnnouncement(pendingCount > 0 ? t("offerCount", { count: pendingCount }) : null);
+
+  const header = (
+    <View style={styles.header}>
+      <RequestCard request={request} />
+      {offers.length > 0 && (
+        <Row wrap gap={spacing.xs}>
+          {SORT_KEYS.map((key) => (
+            <Chip
+              key={key}
+              label={t(`sort.${key}`)}
+              selected={key === sortKey}
+              onPress={() => sortOffers(key)}
+              style={styles.sortChip}
+            />
+          ))}
+        </Row>
+      )}
+    </View>
+  );
+
+  return (
+    <FlashList
+      data={offers}
+      keyExtractor={(offer) => offer.id}
+      renderItem={({ item: offer }) => (
+        <OfferCard
+          offer={offer}
+          offeredPrice={request.offeredPrice}
+          acceptingOfferId={acceptingOfferId}
+          onAccept={() => onAccept(offer.id)}
+          onReject={() => rejectOffer.mutateAsync(offer.id)}
+        />
+      )}
+      ListHeaderComponent={header}
+      ListEmptyComponent={
+        <QueryState query={offersQuery}>
+          {() => (
+            <EmptyState
+              icon={Radar}
+              tone="live"
+              title={t("empty.title")}
+              message={t("empty.message")}
+            />
+          )}
+        </QueryState>
+      }
+      ItemSeparatorComponent={ListSeparator}
+      // Otherwise the list scrolls to follow its first card when the order changes.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: spacing.md, paddingVertical: spacing.xs },
+  header: { gap: spacing.sm, paddingBottom: spacing.sm },
+  sortChip: { flexGrow: 1, paddingHorizontal: spacing.xs }
+});

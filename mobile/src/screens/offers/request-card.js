@@ -1,0 +1,77 @@
+import TrendingUp from "lucide-react-native/icons/trending-up";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { useConfig } from "@/api/config";
+import { useRaisePrice } from "@/api/requests";
+import { AppText } from "@/components/app-text";
+import { Button } from "@/components/button";
+import { Card } from "@/components/card";
+import { PriceForm } from "@/components/price-form";
+import { stepPrice } from "@/components/price-step";
+import { RouteSummary } from "@/components/route-summary";
+import { Row } from "@/components/row";
+import { Sheet } from "@/components/sheet";
+import { useFormats } from "@/components/use-formats";
+
+/** The customer's route and price, with a way to raise the price. */
+export function RequestCard({ request }) {
+  const { t } = useTranslation("offers");
+  const { formatPrice } = useFormats();
+  return (
+    <Card>
+      <RouteSummary {...request} numberOfLines={1} />
+      <Row>
+        <View accessible style={styles.price}>
+          <AppText variant="caption" tone="muted">
+            {t("yourPrice")}
+          </AppText>
+          <AppText variant="price">{formatPrice(request.offeredPrice)}</AppText>
+        </View>
+        {request.offeredPrice < request.maxPrice && <RaisePriceButton request={request} />}
+      </Row>
+    </Card>
+  );
+}
+
+function RaisePriceButton({ request }) {
+  const { t } = useTranslation("offers", { keyPrefix: "raise" });
+  const { currencyMinorDigits: minorDigits } = useConfig().data;
+  const raisePrice = useRaisePrice(request.id);
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+
+  const max = request.maxPrice;
+  const min = Math.min(request.offeredPrice + 10 ** minorDigits, max);
+
+  async function submitPrice(price) {
+    await raisePrice.mutateAsync(price);
+    setIsSheetVisible(false);
+  }
+
+  return (
+    <>
+      <Button
+        compact
+        variant="secondary"
+        icon={TrendingUp}
+        label={t("open")}
+        onPress={() => setIsSheetVisible(true)}
+      />
+      <Sheet visible={isSheetVisible} onClose={() => setIsSheetVisible(false)} title={t("title")}>
+        <PriceForm
+          label={t("label")}
+          submitLabel={t("submit")}
+          initialPrice={stepPrice(request.offeredPrice, 1, { min, max, minorDigits })}
+          min={min}
+          max={max}
+          onSubmit={submitPrice}
+        />
+      </Sheet>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  price: { flex: 1 }
+});

@@ -1,0 +1,21 @@
+import { useMutation } from "@tanstack/react-query";
+
+import { useAdapters } from "@/adapters";
+import { updateAvailability } from "@/api/provider";
+import { useLocationPermission } from "@/location/use-location-permission";
+
+/** A mutation that takes a boolean. A provider who refuses the location permission stays offline. */
+export function useSetOnline() {
+  const { location } = useAdapters();
+  const { requestPermission } = useLocationPermission();
+
+  return useMutation({
+    mutationFn: async (online) => {
+      if (!online) {
+        await updateAvailability({ online });
+      } else if ((await requestPermission()) === "granted") {
+        await updateAvailability({ online, ...(await location.getCurrentPosition()) });
+      }
+    }
+  });
+}

@@ -1,0 +1,58 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useJobAction } from "@/api/jobs";
+import { AppText } from "@/components/app-text";
+import { Button } from "@/components/button";
+import { CodeInput } from "@/components/code-input";
+import { usePinLockMessage } from "@/components/job/use-pin-lock-message";
+import { getErrorMessage } from "@/i18n/error-messages";
+
+const PIN_LENGTH = 4;
+
+/** Submits on the last digit. The button repeats an attempt that did not reach the server. */
+export function PinForm({ job }) {
+  const { t } = useTranslation("providerJob", { keyPrefix: "pin" });
+  const startJob = useJobAction(job.id, "start");
+  const lockMessage = usePinLockMessage(job);
+  const [pin, setPin] = useState("");
+
+  function submitPin(enteredPin) {
+    if (startJob.isPending) return;
+    startJob.mutate({ pin: enteredPin }, { onError: clearRefusedPin });
+  }
+
+  function clearRefusedPin(error) {
+    if (!error.isTransient) setPin("");
+  }
+
+  function describeError(error) {
+    if (!error || lockMessage || error.code === "pin_locked") return undefined;
+    if (error.code === "wrong_pin") return t("wrong", { count: error.details.attemptsLeft });
+    return getErrorMessage(error);
+  }
+
+  return (
+    <>
+      <AppText variant="label" tone={lockMessage ? "warning" : "default"}>
+        {lockMessage ?? t("label")}
+      </AppText>
+      <CodeInput
+        label={t("label")}
+        length={PIN_LENGTH}
+        value={pin}
+        onChange={setPin}
+        onComplete={submitPin}
+        editable={!lockMessage}
+        error={describeError(startJob.error)}
+        hint={lockMessage ? undefined : t("attemptsLeft", { count: job.pinAttemptsLeft })}
+      />
+      <Button
+        label={t("start")}
+        disabled={pin.length < PIN_LENGTH}
+        loading={startJob.isPending}
+        onPress={() => submitPin(pin)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,72 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { useController, useForm } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { toast } from "sonner-native";
+import { z } from "zod";
+
+import { useRateJob } from "@/api/jobs";
+import { AppText } from "@/components/app-text";
+import { Avatar } from "@/components/avatar";
+import { Button } from "@/components/button";
+import { Card } from "@/components/card";
+import { FormTextField } from "@/components/form-text-field";
+import { AgreedPrice } from "@/components/job/agreed-price";
+import { useOtherParty } from "@/components/job/use-other-party";
+import { Screen } from "@/components/screen";
+import { spacing } from "@/design/tokens";
+import { navigateHome } from "@/navigation/navigate-home";
+
+import { StarInput } from "./star-input";
+
+const MAX_COMMENT_LENGTH = 300;
+
+const ratingSchema = z.object({
+  stars: z.number().min(1, "rate:starsRequired"),
+  comment: z.string().trim().max(MAX_COMMENT_LENGTH, "rate:commentTooLong")
+});
+
+export function RatingForm({ job }) {
+  const { t } = useTranslation("rate");
+  const otherParty = useOtherParty(job);
+  const rateJob = useRateJob(job.id);
+  const { control, handleSubmit } = useForm({
+    defaultValues: { stars: 0, comment: "" },
+    resolver: zodResolver(ratingSchema)
+  });
+  const { field: starsField, fieldState: starsState } = useController({ control, name: "stars" });
+
+  async function submitRating({ stars, comment }) {
+    await rateJob.mutateAsync({ stars, comment: comment || null });
+    toast.success(t("thanks"));
+    navigateHome();
+  }
+
+  return (
+    <Screen
+      title={t("title")}
+      headerAction={<Button variant="text" label={t("skip")} onPress={navigateHome} />}
+      footer={<Button label={t("submit")} onPress={handleSubmit(submitRating)} />}
+    >
+      <Card tone="success">
+        <AgreedPrice job={job} />
+      </Card>
+      <View style={styles.question}>
+        <Avatar name={otherParty.name} photoUrl={otherParty.photoUrl} size={80} />
+        <AppText variant="heading" centered>
+          {t("question", { name: otherParty.firstName })}
+        </AppText>
+        <StarInput
+          value={starsField.value}
+          onChange={starsField.onChange}
+          error={starsState.error && t(starsState.error.message)}
+        />
+      </View>
+      <FormTextField control={control} name="comment" label={t("comment")} multiline />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  question: { flexGrow: 1, alignItems: "center", justifyContent: "center", gap: spacing.sm }
+});

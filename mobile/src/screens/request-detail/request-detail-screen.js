@@ -1,0 +1,58 @@
+import { Redirect } from "expo-router";
+import TimerOff from "lucide-react-native/icons/timer-off";
+import { useTranslation } from "react-i18next";
+
+import { useRequest } from "@/api/requests";
+import { MapScreen } from "@/components/map-screen";
+import { OutcomeScreen } from "@/components/outcome-screen";
+import { QueryScreen } from "@/components/query-screen";
+import { RequestNotes } from "@/components/request-notes";
+import { RequestOverview } from "@/components/request-overview";
+import { useCurrentPosition } from "@/location/use-current-position";
+
+import { OfferActions } from "./offer-actions";
+import { PendingOffer } from "./pending-offer";
+
+export function RequestDetailScreen({ requestId }) {
+  const requestQuery = useRequest(requestId);
+  const { data: request, error } = requestQuery;
+
+  if (request?.jobId) return <Redirect href={`/jobs/${request.jobId}`} />;
+  // A closed request is readable only by the provider who won it.
+  if (error?.status === 404) return <ClosedRequest hadPendingOffer={hasPendingOffer(request)} />;
+  return <QueryScreen query={requestQuery}>{() => <OpenRequest request={request} />}</QueryScreen>;
+}
+
+function OpenRequest({ request }) {
+  const { data: ownPosition } = useCurrentPosition();
+  const { pickup, stops, dropoff } = request;
+  const fitPoints = [ownPosition, pickup, ...stops, dropoff].filter(Boolean);
+
+  return (
+    <MapScreen
+      hasBackButton
+      mapProps={{ pickup, stops, dropoff, ownPosition, fitPoints }}
+      footer={
+        hasPendingOffer(request) ? (
+          <PendingOffer offer={request.myOffer} />
+        ) : (
+          <OfferActions request={request} />
+        )
+      }
+    >
+      <RequestOverview request={request} />
+      <RequestNotes notes={request.notes} />
+    </MapScreen>
+  );
+}
+
+function ClosedRequest({ hadPendingOffer }) {
+  const { t } = useTranslation("requestDetail", {
+    keyPrefix: hadPendingOffer ? "lapsed" : "closed"
+  });
+  return <OutcomeScreen icon={TimerOff} tone="warning" title={t("title")} message={t("message")} />;
+}
+
+function hasPendingOffer(request) {
+  return request?.myOffer?.status === "pending";
+}
