@@ -4,7 +4,10 @@ import { getErrorMessage } from "@/i18n/error-messages";
 
 import { Banner } from "./banner";
 
-/** Shows a failed call in the user's words. It renders nothing when `error` is null. */
+/**
+ * Shows a failed call in the user's words, with `onRetry` where repeating the call can succeed. It
+ * renders nothing when `error` is null.
+ */
 export function ErrorBanner({ error, onRetry }) {
   const { t } = useTranslation();
   if (!error) return null;
@@ -14,7 +17,7 @@ export function ErrorBanner({ error, onRetry }) {
       tone="error"
       message={getErrorMessage(error)}
       actionLabel={t("retry")}
-      onAction={onRetry}
+      onAction={error.isTransient ? onRetry : undefined}
     />
   );
 }

@@ -20,7 +20,7 @@ export function ListRow({ icon, tone, title, subtitle, trailing, ...props }) {
           {title}
         </AppText>
         {Boolean(subtitle) && (
-          <AppText variant="caption" tone="muted" numberOfLines={2}>
+          <AppText variant="caption" tone="muted">
             {subtitle}
           </AppText>
         )}

@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
+import { KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useAdapters } from "@/adapters";
@@ -8,7 +9,7 @@ import { colors, MIN_TOUCH_SIZE, radii, shadows, spacing } from "@/design/tokens
 
 import { BackButton } from "./back-button";
 import { Row } from "./row";
-import { ScreenFrame, useBottomInset } from "./screen-frame";
+import { useBottomInset } from "./use-bottom-inset";
 
 const HEADER_HEIGHT = MIN_TOUCH_SIZE + 2 * spacing.sm;
 
@@ -44,26 +45,25 @@ export function MapScreen({
       >
         {mapChildren}
       </MapView>
-      <ScreenFrame bottomInset={bottomInset}>
-        <Row style={styles.header}>
-          <View>{hasBackButton ? <BackButton floating onPress={onBack} /> : headerLeading}</View>
-          {headerAction}
-        </Row>
-        <View style={styles.overlay}>{mapOverlay}</View>
-        <View
-          onLayout={(event) => setPanelHeight(Math.round(event.nativeEvent.layout.height))}
-          style={[styles.panel, { paddingBottom: bottomInset }]}
+      <Row style={[styles.header, { marginTop: top }]}>
+        <View>{hasBackButton ? <BackButton floating onPress={onBack} /> : headerLeading}</View>
+        {headerAction}
+      </Row>
+      <View style={styles.overlay}>{mapOverlay}</View>
+      <KeyboardStickyView
+        offset={{ opened: bottomInset }}
+        onLayout={(event) => setPanelHeight(Math.round(event.nativeEvent.layout.height))}
+        style={[styles.panel, { paddingBottom: bottomInset }]}
+      >
+        <ScrollView
+          alwaysBounceVertical={false}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}
         >
-          <ScrollView
-            alwaysBounceVertical={false}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}
-          >
-            {children}
-          </ScrollView>
-          {footer && <View style={styles.footer}>{footer}</View>}
-        </View>
-      </ScreenFrame>
+          {children}
+        </ScrollView>
+        {footer && <View style={styles.footer}>{footer}</View>}
+      </KeyboardStickyView>
     </View>
   );
 }

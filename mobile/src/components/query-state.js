@@ -15,7 +15,7 @@ import { EmptyState } from "./empty-state";
 export function QueryState({ query, children }) {
   const { t } = useTranslation();
 
-  if (query.data !== undefined) return children(query.data);
+  if (query.data !== undefined) return children?.(query.data);
 
   if (query.isError) {
     return (

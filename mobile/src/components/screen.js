@@ -1,70 +1,77 @@
 import { LinearGradient } from "expo-linear-gradient";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { colors, gradients, MIN_TOUCH_SIZE, spacing } from "@/design/tokens";
 
 import { AppText } from "./app-text";
 import { BackButton } from "./back-button";
 import { Row } from "./row";
-import { ScreenFrame, useBottomInset } from "./screen-frame";
+import { useBottomInset } from "./use-bottom-inset";
+
+// Leaves room under the caret for the rest of the focused field and for its error.
+const FOCUSED_FIELD_MARGIN = 56;
 
 /**
  * The scaffold of a screen without a map: a header, scrolling content and a `footer` that stays
  * above the keyboard. Set `scrollable` to false when the content is a list that scrolls itself.
  */
-export function Screen({
-  title,
-  subtitle,
-  hasBackButton,
-  onBack,
-  headerAction,
-  footer,
-  hasTabBar,
-  scrollable = true,
-  children
-}) {
+export function Screen({ footer, hasTabBar, scrollable = true, children, ...headerProps }) {
+  const { top } = useSafeAreaInsets();
   const bottomInset = useBottomInset(hasTabBar);
+  const [footerHeight, setFooterHeight] = useState(0);
   const bottomPadding = { paddingBottom: bottomInset + spacing.md };
 
   return (
-    <View style={styles.screen}>
+    <View style={[styles.screen, { paddingTop: top }]}>
       <LinearGradient colors={gradients.screen} style={styles.gradient} />
-      <ScreenFrame bottomInset={bottomInset}>
-        {Boolean(title || hasBackButton) && (
-          <Row style={styles.header}>
-            {hasBackButton && <BackButton onPress={onBack} />}
-            <View style={styles.titles}>
-              {Boolean(title) && (
-                <AppText
-                  accessibilityRole="header"
-                  variant={hasBackButton ? "heading" : "title"}
-                  numberOfLines={2}
-                >
-                  {title}
-                </AppText>
-              )}
-              {Boolean(subtitle) && (
-                <AppText variant="caption" tone="muted">
-                  {subtitle}
-                </AppText>
-              )}
-            </View>
-            {headerAction}
-          </Row>
-        )}
-        {scrollable ? (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[styles.content, !footer && bottomPadding]}
-          >
-            {children}
-          </ScrollView>
-        ) : (
-          <View style={styles.fill}>{children}</View>
-        )}
-        {footer && <View style={[styles.footer, bottomPadding]}>{footer}</View>}
-      </ScreenFrame>
+      <ScreenHeader {...headerProps} />
+      {scrollable ? (
+        <KeyboardAwareScrollView
+          bottomOffset={FOCUSED_FIELD_MARGIN + (footer ? footerHeight - bottomInset : 0)}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.scrollContent}
+        >
+          <View style={[styles.content, !footer && bottomPadding]}>{children}</View>
+        </KeyboardAwareScrollView>
+      ) : (
+        <View style={styles.list}>{children}</View>
+      )}
+      {footer && (
+        <KeyboardStickyView
+          offset={{ opened: bottomInset }}
+          onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+          style={[styles.footer, bottomPadding]}
+        >
+          {footer}
+        </KeyboardStickyView>
+      )}
     </View>
+  );
+}
+
+function ScreenHeader({ title, subtitle, hasBackButton, onBack, headerAction }) {
+  if (!title && !hasBackButton) return null;
+
+  return (
+    <Row style={styles.header}>
+      {hasBackButton && <BackButton onPress={onBack} />}
+      <View style={styles.titles}>
+        {Boolean(title) && (
+          <AppText accessibilityRole="header" variant={hasBackButton ? "heading" : "title"}>
+            {title}
+          </AppText>
+        )}
+        {Boolean(subtitle) && (
+          <AppText variant="caption" tone="muted">
+            {subtitle}
+          </AppText>
+        )}
+      </View>
+      {headerAction}
+    </Row>
   );
 }
 
@@ -73,7 +80,13 @@ const styles = StyleSheet.create({
   gradient: { position: "absolute", top: 0, left: 0, right: 0, height: 360 },
   header: { paddingHorizontal: spacing.md, paddingTop: spacing.sm, paddingBottom: spacing.xs },
   titles: { flex: 1, minHeight: MIN_TOUCH_SIZE, justifyContent: "center" },
-  fill: { flex: 1 },
+  list: { flex: 1 },
+  scrollContent: { flexGrow: 1 },
   content: { flexGrow: 1, gap: spacing.md, padding: spacing.md, paddingTop: spacing.xs },
-  footer: { gap: spacing.xs, paddingHorizontal: spacing.md, paddingTop: spacing.xs }
+  footer: {
+    gap: spacing.xs,
+    paddingHorizontal: spacing.md,
+    paddingTop: spacing.xs,
+    backgroundColor: colors.background
+  }
 });

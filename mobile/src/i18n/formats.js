@@ -22,9 +22,10 @@ function formatNumber(value, fractionDigits) {
  * @param {{currencySymbol: string, currencyMinorDigits: number}} currency
  */
 export function formatPrice(amount, { currencySymbol, currencyMinorDigits }) {
-  const majorUnits = amount / 10 ** currencyMinorDigits;
+  const sign = amount < 0 ? "−" : "";
+  const majorUnits = Math.abs(amount) / 10 ** currencyMinorDigits;
   const fractionDigits = Number.isInteger(majorUnits) ? 0 : currencyMinorDigits;
-  return `${currencySymbol}${formatNumber(majorUnits, fractionDigits)}`;
+  return `${sign}${currencySymbol}${formatNumber(majorUnits, fractionDigits)}`;
 }
 
 /** Formats `distanceKm` to the nearest 10 m below one kilometre, and to 0.1 km above. */

@@ -1,0 +1,1 @@
+export { NewRequestLayout as default } from "@/screens/new-request/new-request-layout";

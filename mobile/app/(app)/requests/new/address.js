@@ -1,0 +1,1 @@
+export { AddressSearchScreen as default } from "@/screens/new-request/address-search-screen";

@@ -1,0 +1,1 @@
+export { RouteStep as default } from "@/screens/new-request/route-step";

@@ -1,0 +1,1 @@
+export { MapPickerScreen as default } from "@/screens/new-request/map-picker-screen";

@@ -1,0 +1,1 @@
+export { PriceStep as default } from "@/screens/new-request/price-step";

@@ -1,0 +1,16 @@
+import { registerRootComponent } from "expo";
+import { createRoot } from "react-dom/client";
+
+import { App } from "@/app";
+
+import { location } from "./adapters/location";
+import { map } from "./adapters/map-view";
+import { secureStore } from "./adapters/secure-store";
+import { uploadFile } from "./adapters/upload-file";
+import { TestLoginPanel } from "./test-login-panel";
+
+/** @type {import("@/adapters").Adapters} */
+const adapters = { map, location, secureStore, uploadFile };
+
+registerRootComponent(() => <App adapters={adapters} />);
+createRoot(document.getElementById("test-logins")).render(<TestLoginPanel />);

@@ -1,0 +1,56 @@
+import { useNavigation } from "expo-router";
+import { usePreventRemove } from "expo-router/react-navigation";
+import { useEffect, useState } from "react";
+import { useFormState } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { toast } from "sonner-native";
+
+import { navigateBack } from "./back-button";
+import { Button } from "./button";
+import { ConfirmSheet } from "./confirm-sheet";
+import { ErrorBanner } from "./error-banner";
+import { Screen } from "./screen";
+
+/**
+ * A screen that passes the values of `form` to `mutation`, and goes back when that succeeds. It
+ * asks before a back navigation discards unsaved changes.
+ */
+export function EditScreen({ title, form, mutation, children }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { isDirty } = useFormState({ control: form.control });
+  const [blockedAction, setBlockedAction] = useState(null);
+  const submitForm = form.handleSubmit((values) => mutation.mutate(values));
+
+  usePreventRemove(isDirty && !mutation.isSuccess, ({ data }) => setBlockedAction(data.action));
+
+  useEffect(() => {
+    if (!mutation.isSuccess) return;
+    toast.success(t("saved"));
+    navigateBack();
+  }, [mutation.isSuccess, t]);
+
+  return (
+    <Screen
+      title={title}
+      hasBackButton
+      footer={
+        <>
+          <ErrorBanner error={mutation.error} />
+          <Button label={t("save")} loading={mutation.isPending} onPress={submitForm} />
+        </>
+      }
+    >
+      {children}
+      <ConfirmSheet
+        visible={blockedAction !== null}
+        title={t("discard.title")}
+        message={t("discard.message")}
+        confirmLabel={t("discard.confirm")}
+        cancelLabel={t("discard.cancel")}
+        onConfirm={() => navigation.dispatch(blockedAction)}
+        onClose={() => setBlockedAction(null)}
+      />
+    </Screen>
+  );
+}

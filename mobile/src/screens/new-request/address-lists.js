@@ -1,0 +1,65 @@
+import Clock from "lucide-react-native/icons/clock";
+import MapPin from "lucide-react-native/icons/map-pin";
+import MapPinOff from "lucide-react-native/icons/map-pin-off";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+
+import { useAddressSearch, useRecentAddresses } from "@/api/addresses";
+import { AppText } from "@/components/app-text";
+import { EmptyState } from "@/components/empty-state";
+import { ListRow } from "@/components/list-row";
+import { QueryState } from "@/components/query-state";
+import { spacing } from "@/design/tokens";
+
+export function RecentAddresses({ onSelect }) {
+  const { t } = useTranslation("newRequest");
+  const { data: addresses = [] } = useRecentAddresses();
+  if (addresses.length === 0) return null;
+
+  return <AddressList title={t("recent")} icon={Clock} addresses={addresses} onSelect={onSelect} />;
+}
+
+export function SearchResults({ text, position, onSelect }) {
+  const { t } = useTranslation("newRequest");
+
+  return (
+    <QueryState query={useAddressSearch(text, position)}>
+      {(addresses) =>
+        addresses.length > 0 ? (
+          <AddressList
+            title={t("results")}
+            icon={MapPin}
+            addresses={addresses}
+            onSelect={onSelect}
+          />
+        ) : (
+          <EmptyState icon={MapPinOff} title={t("noResults")} message={t("noResultsHint")} />
+        )
+      }
+    </QueryState>
+  );
+}
+
+function AddressList({ title, icon, addresses, onSelect }) {
+  return (
+    <>
+      <AppText accessibilityRole="header" variant="label" tone="muted" style={styles.title}>
+        {title}
+      </AppText>
+      {addresses.map((address) => (
+        <ListRow
+          key={`${address.label}:${address.lat},${address.lng}`}
+          icon={icon}
+          tone="muted"
+          title={address.label}
+          trailing={null}
+          onPress={() => onSelect(address)}
+        />
+      ))}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  title: { marginTop: spacing.md, marginBottom: spacing.xxs }
+});

@@ -1,0 +1,42 @@
+import { Stack } from "expo-router";
+import { useEffect } from "react";
+
+import { useCurrentPosition } from "@/location/use-current-position";
+import {
+  startRequestDraft,
+  updateRequestDraft,
+  useRequestDraftStore
+} from "@/state/request-draft-store";
+
+import { usePositionAddress } from "./use-position-address";
+
+/** The steps of the request form. Each is a route, and all of them edit the one request draft. */
+export function NewRequestLayout() {
+  const hasRoute = useRequestDraftStore(({ pickup, dropoff }) => Boolean(pickup && dropoff));
+
+  // A link opens the form without a draft.
+  useEffect(() => {
+    if (!useRequestDraftStore.getState().id) startRequestDraft();
+  }, []);
+  useDefaultPickup();
+
+  return (
+    <Stack screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="index" />
+      <Stack.Protected guard={hasRoute}>
+        <Stack.Screen name="price" />
+      </Stack.Protected>
+    </Stack>
+  );
+}
+
+/** Sets an empty pickup to the current address. It waits while a cached position is refreshed. */
+function useDefaultPickup() {
+  const hasPickup = useRequestDraftStore(({ pickup }) => pickup !== null);
+  const { data: position, isSuccess, isFetching } = useCurrentPosition();
+  const address = usePositionAddress(!hasPickup && isSuccess && !isFetching ? position : null);
+
+  useEffect(() => {
+    if (address) updateRequestDraft({ pickup: address });
+  }, [address]);
+}

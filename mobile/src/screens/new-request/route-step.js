@@ -1,0 +1,65 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Button } from "@/components/button";
+import { ErrorBanner } from "@/components/error-banner";
+import { FieldMessage } from "@/components/field-message";
+import { LocationPermissionBanner } from "@/components/location-permission-banner";
+import { MapScreen } from "@/components/map-screen";
+import { TextField } from "@/components/text-field";
+import { useCurrentPosition } from "@/location/use-current-position";
+import { updateRequestDraft, useRequestDraftStore } from "@/state/request-draft-store";
+
+import { useDraftQuote } from "./draft";
+import { RequestSteps, useOpenNextStep } from "./request-steps";
+import { RouteEditor } from "./route-editor";
+
+const MAX_NOTES_LENGTH = 500;
+
+export function RouteStep() {
+  const { t } = useTranslation("newRequest");
+  const draft = useRequestDraftStore();
+  const quoteQuery = useDraftQuote();
+  const { data: position } = useCurrentPosition();
+  const openNextStep = useOpenNextStep("route");
+  const [isSubmitted, setIsSubmitted] = useState(false);
+
+  const { pickup, stops, dropoff, notes } = draft;
+  const missingKind = ["pickup", "dropoff"].find((kind) => !draft[kind]);
+  const areNotesTooLong = notes.trim().length > MAX_NOTES_LENGTH;
+
+  function submitStep() {
+    setIsSubmitted(true);
+    if (!missingKind) openNextStep();
+  }
+
+  return (
+    <MapScreen
+      hasBackButton
+      mapProps={{ center: position, pickup, stops, dropoff }}
+      footer={
+        <>
+          <ErrorBanner error={quoteQuery.error} onRetry={quoteQuery.refetch} />
+          <Button
+            label={t("common:continue")}
+            disabled={quoteQuery.isError || areNotesTooLong}
+            onPress={submitStep}
+          />
+        </>
+      }
+    >
+      <RequestSteps currentStep="route" />
+      <RouteEditor quote={quoteQuery.data} />
+      <FieldMessage error={isSubmitted && missingKind && t(`required.${missingKind}`)} />
+      {!pickup && <LocationPermissionBanner message={t("common:pickupNeedsLocation")} />}
+      <TextField
+        label={t("notes")}
+        placeholder={t("notesPlaceholder")}
+        value={notes}
+        onChangeText={(text) => updateRequestDraft({ notes: text })}
+        error={areNotesTooLong && t("notesTooLong", { max: MAX_NOTES_LENGTH })}
+        returnKeyType="done"
+      />
+    </MapScreen>
+  );
+}
