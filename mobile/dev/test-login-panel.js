@@ -1,7 +1,8 @@
 import { useEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { api, httpClient } from "@/api/client";
+import { api } from "@/api/client";
+import { queryClient } from "@/api/query-client";
 import { AppText } from "@/components/app-text";
 import { Card } from "@/components/card";
 import { spacing } from "@/design/tokens";
@@ -20,19 +21,19 @@ const TEST_LOGINS = [
 function useLatestSms() {
   const [text, setText] = useState(null);
 
-  useEffect(() => {
-    const interceptorId = httpClient.interceptors.response.use((response) => {
-      if (response.config.url.endsWith("/code")) {
-        const { phone } = JSON.parse(response.config.data);
-        api.get("/dev/sms", { params: { phone } }).then(
+  useEffect(
+    () =>
+      queryClient.getMutationCache().subscribe(({ action, mutation }) => {
+        const isCodeSent =
+          action?.type === "success" && action.data?.resendAfterSeconds !== undefined;
+        if (!isCodeSent) return;
+        api.get("/dev/sms", { params: { phone: mutation.state.variables.phone } }).then(
           (sms) => setText(sms.text),
           (error) => setText(`GET /dev/sms failed: ${error.message}`)
         );
-      }
-      return response;
-    });
-    return () => httpClient.interceptors.response.eject(interceptorId);
-  }, []);
+      }),
+    []
+  );
 
   return text;
 }

@@ -4,5 +4,8 @@ import * as formats from "@/i18n/formats";
 /** Returns the display formats, with `formatPrice` bound to the region's currency. */
 export function useFormats() {
   const { data: config } = useConfig();
-  return { ...formats, formatPrice: (amount) => formats.formatPrice(amount, config) };
+  return {
+    ...formats,
+    formatPrice: (amount, options) => formats.formatPrice(amount, config, options)
+  };
 }

@@ -3,9 +3,9 @@ import { colors } from "./tokens";
 export const mapColors = {
   land: "#111A2E",
   park: "#10282E",
-  water: "#08142B",
-  street: "#1D2945",
-  avenue: "#2B3B63",
+  water: "#060F24",
+  street: "#22304F",
+  avenue: "#33456F",
   label: colors.textMuted,
   route: colors.live
 };

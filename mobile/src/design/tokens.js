@@ -4,7 +4,7 @@ export const colors = {
   card: "#151E33",
   cardTranslucent: "rgba(21, 30, 51, 0.78)",
   floating: "rgba(14, 21, 38, 0.94)",
-  control: "rgba(255, 255, 255, 0.06)",
+  control: "rgba(150, 175, 240, 0.09)",
   border: "rgba(150, 175, 240, 0.16)",
   borderStrong: "rgba(150, 175, 240, 0.36)",
   backdrop: "rgba(4, 7, 14, 0.7)",
@@ -54,7 +54,7 @@ export const typography = {
   price: { fontSize: 24, lineHeight: 30, fontWeight: "800", ...tabularFigures },
   heading: { fontSize: 18, lineHeight: 24, fontWeight: "700" },
   strong: { fontSize: 16, lineHeight: 22, fontWeight: "600" },
-  body: { fontSize: 15, lineHeight: 22, fontWeight: "400" },
+  body: { fontSize: 15, lineHeight: 22, fontWeight: "400", ...tabularFigures },
   label: { fontSize: 13, lineHeight: 18, fontWeight: "600", ...tabularFigures },
   caption: { fontSize: 13, lineHeight: 18, fontWeight: "400", ...tabularFigures }
 };

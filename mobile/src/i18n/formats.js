@@ -20,11 +20,17 @@ function formatNumber(value, fractionDigits) {
  *
  * @param {number} amount
  * @param {{currencySymbol: string, currencyMinorDigits: number}} currency
+ * @param {{hasFixedDecimals?: boolean}} [options] Keeps zero decimals, to align a column.
  */
-export function formatPrice(amount, { currencySymbol, currencyMinorDigits }) {
+export function formatPrice(
+  amount,
+  { currencySymbol, currencyMinorDigits },
+  { hasFixedDecimals } = {}
+) {
   const sign = amount < 0 ? "−" : "";
   const majorUnits = Math.abs(amount) / 10 ** currencyMinorDigits;
-  const fractionDigits = Number.isInteger(majorUnits) ? 0 : currencyMinorDigits;
+  const fractionDigits =
+    Number.isInteger(majorUnits) && !hasFixedDecimals ? 0 : currencyMinorDigits;
   return `${sign}${currencySymbol}${formatNumber(majorUnits, fractionDigits)}`;
 }
 

@@ -1,8 +1,8 @@
-const WEIGHT_FRACTION_DIGITS = 2;
+const WEIGHT_FRACTION_DIGITS = 3;
 
 // Either "." or "," may group thousands or start the fraction, whatever the phone's language. A
 // separator before exactly three digits groups thousands, so "1.200" and "1,200" are both 1200.
-const NUMBER_PATTERN = /^(\d*|[1-9]\d{0,2}([.,])\d{3}(?:\2\d{3})*)(?:([.,])(\d{0,2}))?$/;
+const NUMBER_PATTERN = /^([1-9]\d{0,2}([.,])\d{3}(?:\2\d{3})*|\d*)(?:([.,])(\d*))?$/;
 
 /** Returns the number in `text` times 10 ** `fractionDigits`, or null if that is no integer. */
 function parseScaledInteger(text, fractionDigits) {

@@ -24,4 +24,4 @@
 export const CAMERA_MARGIN = 36;
 
 /** The Web Mercator zoom level at which the camera frames a single point. */
-export const STREET_ZOOM = 15.5;
+export const STREET_ZOOM = 15;

@@ -28,7 +28,9 @@ export function PriceBreakdown({ quote }) {
             <AppText tone="muted" style={styles.label}>
               {t(`breakdown.${term}`, trip)}
             </AppText>
-            <AppText tone="muted">{formatPrice(quote.priceBreakdown[term])}</AppText>
+            <AppText tone="muted">
+              {formatPrice(quote.priceBreakdown[term], { hasFixedDecimals: true })}
+            </AppText>
           </Row>
         ))}
         <Row accessible style={styles.total}>

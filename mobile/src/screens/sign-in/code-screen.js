@@ -8,7 +8,6 @@ import { StyleSheet, View } from "react-native";
 import { useVerifyCode } from "@/api/auth";
 import { useConfig } from "@/api/config";
 import { AppText } from "@/components/app-text";
-import { Button } from "@/components/button";
 import { CodeInput } from "@/components/code-input";
 import { ErrorBanner } from "@/components/error-banner";
 import { IconCircle } from "@/components/icon-circle";

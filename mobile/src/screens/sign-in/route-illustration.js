@@ -7,7 +7,7 @@ import { colors, gradients } from "@/design/tokens";
 
 const STREET_OFFSETS = [-150, -100, -50, 0, 50, 100, 150];
 const STREETS = STREET_OFFSETS.map((offset) => `M${offset} -190v380M-190 ${offset}h380`).join("");
-const ROUTE = "M-50 100V12q0-12 12-12H38q12 0 12-12V-100";
+const ROUTE = "M-50 100H-12q12 0 12-12V12q0-12 12-12H38q12 0 12-12V-100";
 const ISOMETRIC_PROJECTION = "translate(180 170) scale(1 0.62) rotate(32)";
 const BUBBLE =
   "M-14-74h28a14 14 0 0 1 14 14v20a14 14 0 0 1-14 14H8l-8 9-8-9h-6a14 14 0 0 1-14-14v-20a14 14 0 0 1 14-14z";
