@@ -13,6 +13,8 @@ export function buildConfig(overrides) {
     currencySymbol: "$",
     currencyMinorDigits: 2,
     country: "UY",
+    timeZone: "America/Montevideo",
+    averageSpeedKmh: 15,
     emergencyNumber: "911",
     mapCentre: { lat: -34.9058, lng: -56.1913 },
     ...overrides
@@ -29,6 +31,129 @@ export function buildUser(overrides) {
     ratingAvg: 4.8,
     ratingCount: 12,
     emergencyContacts: [],
+    ...overrides
+  };
+}
+
+/** Returns the ISO time `offsetSeconds` from now. */
+export function buildTimestamp(offsetSeconds = 0) {
+  return new Date(Date.now() + offsetSeconds * 1000).toISOString();
+}
+
+export function buildUserSummary(overrides) {
+  const { id, name, photoUrl, ratingAvg, ratingCount } = buildUser();
+  return { id, name, photoUrl, ratingAvg, ratingCount, ...overrides };
+}
+
+export function buildProviderSummary(overrides) {
+  return buildUserSummary({ name: "Martín Silva", ratingAvg: 4.9, tripCount: 132, ...overrides });
+}
+
+export function buildVehicle(overrides) {
+  return {
+    id: randomUUID(),
+    kind: "car",
+    make: "Chevrolet",
+    model: "Onix",
+    colour: "White",
+    plate: "SBA 1234",
+    capacityKg: 300,
+    photoUrl: null,
+    ...overrides
+  };
+}
+
+/** @returns {import("@/api/schema").ProviderDetail} */
+export function buildProvider(overrides) {
+  return {
+    userId: randomUUID(),
+    status: "verified",
+    services: ["ride"],
+    eligibleServices: ["ride"],
+    radiusKm: 10,
+    online: true,
+    positionTimedOut: false,
+    tripCount: 132,
+    vehicle: buildVehicle(),
+    ...overrides
+  };
+}
+
+/** @returns {import("@/api/schema").RequestDetail} */
+export function buildRequest(overrides) {
+  const customer = buildUserSummary();
+  return {
+    id: randomUUID(),
+    customerId: customer.id,
+    customer,
+    service: "ride",
+    status: "open",
+    createdAt: buildTimestamp(),
+    scheduledAt: null,
+    expiresAt: buildTimestamp(600),
+    pickup: TEATRO_SOLIS,
+    dropoff: ELLAURI_350,
+    stops: [],
+    distanceKm: 5,
+    durationMin: 20,
+    notes: "",
+    referencePrice: 26500,
+    minPrice: 15900,
+    maxPrice: 53000,
+    offeredPrice: 26500,
+    currency: "UYU",
+    jobId: null,
+    pendingOfferCount: 0,
+    pickupDistanceKm: 3,
+    myOffer: null,
+    ...overrides
+  };
+}
+
+/** @returns {import("@/api/schema").OfferDetail} */
+export function buildOffer(overrides) {
+  return {
+    id: randomUUID(),
+    requestId: randomUUID(),
+    threadId: randomUUID(),
+    price: 30000,
+    kind: "counter",
+    etaMin: 6,
+    status: "pending",
+    createdAt: buildTimestamp(),
+    provider: buildProviderSummary(),
+    vehicle: buildVehicle(),
+    ...overrides
+  };
+}
+
+/** @returns {import("@/api/schema").JobDetail} */
+export function buildJob(overrides) {
+  const request = overrides?.request ?? buildRequest({ status: "matched" });
+  return {
+    id: randomUUID(),
+    requestId: request.id,
+    threadId: randomUUID(),
+    request,
+    role: "customer",
+    status: "assigned",
+    outcome: null,
+    isActive: true,
+    agreedPrice: 30000,
+    assignedAt: buildTimestamp(),
+    closedAt: null,
+    customer: request.customer,
+    provider: buildProviderSummary(),
+    vehicle: buildVehicle(),
+    allowedActions: ["regenerate_pin", "cancel"],
+    timeline: [{ status: "assigned", at: buildTimestamp() }],
+    providerPosition: null,
+    pinVersion: 1,
+    pinAttemptsLeft: 5,
+    pinLockedUntil: null,
+    cancelledBy: null,
+    cancelReason: null,
+    myRating: null,
     ...overrides
   };
 }

@@ -5,6 +5,7 @@ const UNTRANSPILED_PACKAGES = [
   "@?expo",
   "@react-navigation",
   "standard-navigation",
+  "@gorhom/bottom-sheet",
   "@shopify/flash-list",
   "sonner-native"
 ];

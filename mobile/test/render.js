@@ -10,7 +10,7 @@ import { signIn } from "@/state/auth-store";
 import { setRole } from "@/state/role-store";
 import { configureSecureStorage } from "@/state/secure-storage";
 
-import { buildUser } from "./factories";
+import { buildConfig, buildUser } from "./factories";
 import { createFakeAdapters } from "./fake-adapters";
 import { fakeApi } from "./fake-api";
 
@@ -42,6 +42,8 @@ export function renderApp(options) {
  * @param {RenderOptions} [options]
  */
 export function renderScreen(element, options) {
+  // The root layout loads the region's settings before it renders any screen.
+  queryClient.setQueryData(queryKeys.config, buildConfig());
   const routes = { index: () => null, screen: () => element, "[...path]": () => null };
   return renderRoutes(routes, { url: "/screen", ...options });
 }

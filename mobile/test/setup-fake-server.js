@@ -1,11 +1,12 @@
-import { httpClient } from "@/api/client";
+import axios from "axios";
 
 import { buildConfig, buildPage } from "./factories";
 import { fakeApi } from "./fake-api";
 import { FakeWebSocket } from "./fake-web-socket";
 
 process.env.EXPO_PUBLIC_API_URL = "https://api.trato.test";
-httpClient.defaults.adapter = fakeApi.handleRequest;
+// The app's axios instance is created later, and inherits this default.
+axios.defaults.adapter = fakeApi.handleRequest;
 global.WebSocket = FakeWebSocket;
 
 beforeEach(() => {

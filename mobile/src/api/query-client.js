@@ -1,5 +1,6 @@
-import { QueryClient } from "@tanstack/react-query";
+import { matchQuery, QueryClient } from "@tanstack/react-query";
 
+import { queryKeys } from "@/api/query-keys";
 import { subscribeToSignOut } from "@/state/auth-store";
 
 const MAX_RETRY_COUNT = 2;
@@ -17,7 +18,13 @@ export const queryClient = new QueryClient({
   }
 });
 
-subscribeToSignOut(() => queryClient.clear());
+subscribeToSignOut(() => {
+  // The region's settings are public, and Sign-in needs them.
+  queryClient.removeQueries({
+    predicate: (query) => !matchQuery({ queryKey: queryKeys.config }, query)
+  });
+  queryClient.getMutationCache().clear();
+});
 
 /** Refetches every query whose key starts with one of `queryKeys`. */
 export async function refreshQueries(...queryKeys) {

@@ -1,0 +1,136 @@
+import { screen, waitFor } from "@testing-library/react-native";
+
+import { ProviderHomeScreen } from "@/screens/provider-home/provider-home-screen";
+import { buildJob, buildOffer, buildPage, buildProvider, buildRequest } from "@test/factories";
+import { createFakeLocation } from "@test/fake-adapters";
+import { fakeApi } from "@test/fake-api";
+import { emitEvent } from "@test/fake-web-socket";
+import { pressButton, pressElement } from "@test/interactions";
+import { renderScreen } from "@test/render";
+
+const AVAILABILITY_ROUTE = "PUT /provider/availability";
+
+async function renderProviderHome({
+  requests = [],
+  location = createFakeLocation(),
+  ...fields
+} = {}) {
+  const provider = buildProvider(fields);
+  fakeApi.on("GET /provider", provider);
+  fakeApi.on("GET /provider/requests", buildPage(requests));
+  fakeApi.on("PUT /provider", ({ body }) => ({ ...provider, ...body }));
+  fakeApi.on(AVAILABILITY_ROUTE, ({ body }) => ({ ...provider, online: body.online }));
+  await renderScreen(<ProviderHomeScreen />, { role: "provider", adapters: { location } });
+  await screen.findByRole("switch");
+}
+
+describe("the online toggle", () => {
+  it("goes online at the current position", async () => {
+    const position = { lat: -34.9, lng: -56.17 };
+    await renderProviderHome({ online: false, location: createFakeLocation({ position }) });
+
+    await pressElement("switch", "Online");
+
+    await screen.findByText("You're online");
+    expect(fakeApi.getRequests(AVAILABILITY_ROUTE)[0].body).toEqual({ online: true, ...position });
+  });
+
+  it("stays offline when the location permission is refused", async () => {
+    const location = createFakeLocation({ permission: "undetermined", promptResult: "denied" });
+    await renderProviderHome({ online: false, location });
+
+    await pressElement("switch", "Online");
+
+    await screen.findByRole("button", { name: "Open settings" });
+    expect(fakeApi.getRequests(AVAILABILITY_ROUTE)).toEqual([]);
+  });
+
+  it("explains that no position is available", async () => {
+    const location = createFakeLocation();
+    jest.spyOn(location, "getCurrentPosition").mockRejectedValue(new Error("Services are off"));
+    await renderProviderHome({ online: false, location });
+
+    await pressElement("switch", "Online");
+
+    expect(await screen.findByText(/can't find your location/)).toBeOnTheScreen();
+  });
+
+  it("says that the server set the provider offline", async () => {
+    await renderProviderHome({ online: false, positionTimedOut: true });
+
+    expect(screen.getByText(/We set you offline/)).toBeOnTheScreen();
+  });
+});
+
+describe("the settings", () => {
+  it("adds a service", async () => {
+    await renderProviderHome();
+
+    await pressButton("Parcel");
+
+    expect(fakeApi.getRequests("PUT /provider")[0].body.services).toEqual(["ride", "parcel"]);
+  });
+
+  it("keeps the last service", async () => {
+    await renderProviderHome();
+
+    await pressButton("Ride");
+
+    expect(await screen.findByText("Keep at least one service.")).toBeOnTheScreen();
+  });
+
+  it("changes the radius", async () => {
+    await renderProviderHome();
+
+    await pressButton("Pickup radius: 10 km");
+    await pressButton("20 km");
+
+    expect(await screen.findByLabelText("Pickup radius: 20 km")).toBeOnTheScreen();
+  });
+});
+
+describe("the nearby requests", () => {
+  it("adds a pushed request without a refetch", async () => {
+    await renderProviderHome();
+    await screen.findByText("No nearby requests");
+
+    await emitEvent("request.new", buildRequest());
+
+    expect(await screen.findByText("Lucía Pereira")).toBeOnTheScreen();
+    expect(fakeApi.getRequests("GET /provider/requests")).toHaveLength(1);
+  });
+
+  it("replaces the card of a request whose price was raised", async () => {
+    const request = buildRequest();
+    await renderProviderHome({ requests: [request] });
+    await screen.findByText("$265");
+
+    await emitEvent("request.new", { ...request, offeredPrice: 29000 });
+
+    await waitFor(() => expect(screen.getByText(/^\$/)).toHaveTextContent("$290"));
+  });
+
+  it("removes a closed request", async () => {
+    await renderProviderHome({ requests: [buildRequest({ id: "r1" })] });
+    await screen.findByText("$265");
+
+    await emitEvent("request.closed", { requestId: "r1" });
+
+    expect(await screen.findByText("No nearby requests")).toBeOnTheScreen();
+  });
+
+  it("shows the provider's pending offer", async () => {
+    await renderProviderHome({ requests: [buildRequest({ myOffer: buildOffer() })] });
+
+    expect(await screen.findByText("You offered $300")).toBeOnTheScreen();
+  });
+
+  it("gives way to the active job", async () => {
+    fakeApi.on("GET /jobs", buildPage([buildJob({ id: "j1", role: "provider" })]));
+    await renderProviderHome({ requests: [buildRequest()] });
+
+    await pressButton("Back to the trip");
+
+    expect(screen).toHavePathname("/jobs/j1");
+  });
+});

@@ -1,0 +1,90 @@
+import { screen, waitFor } from "@testing-library/react-native";
+import { Linking } from "react-native";
+
+import { ProviderJobScreen } from "@/screens/provider-job/provider-job-screen";
+import { buildJob, buildTimestamp, ELLAURI_350, TEATRO_SOLIS } from "@test/factories";
+import { fakeApi } from "@test/fake-api";
+import { advanceClock, enterText, pressButton } from "@test/interactions";
+import { renderJobScreen } from "@test/render-job";
+
+const PIN_LABEL = "Enter customer PIN";
+const ALLOWED_ACTIONS = {
+  assigned: ["arrive", "cancel"],
+  arrived: ["start", "cancel"],
+  started: ["complete"],
+  completed: ["rate"]
+};
+
+function buildProviderJob(status, overrides) {
+  const allowedActions = ALLOWED_ACTIONS[status];
+  return buildJob({ id: "j1", role: "provider", status, allowedActions, ...overrides });
+}
+
+function renderProviderJob(status, overrides, options) {
+  return renderJobScreen(ProviderJobScreen, buildProviderJob(status, overrides), options);
+}
+
+it.each([
+  ["assigned", TEATRO_SOLIS],
+  ["started", ELLAURI_350]
+])("opens the maps app at the next destination of a job that is %s", async (status, expected) => {
+  await renderProviderJob(status);
+
+  await pressButton(`Navigate to ${expected.label}`);
+
+  expect(Linking.openURL).toHaveBeenCalledWith(
+    expect.stringContaining(`${expected.lat},${expected.lng}`)
+  );
+});
+
+it("asks for the PIN after arrival", async () => {
+  fakeApi.on("POST /jobs/j1/arrive", buildProviderJob("arrived"));
+  await renderProviderJob("assigned");
+
+  await pressButton("Arrived");
+
+  expect(await screen.findByLabelText(PIN_LABEL)).toBeOnTheScreen();
+});
+
+it("clears a wrong PIN and shows the attempts left", async () => {
+  fakeApi.fail("POST /jobs/j1/start", 400, "wrong_pin", { attemptsLeft: 4 });
+  await renderProviderJob("arrived");
+
+  await enterText(PIN_LABEL, "0000");
+
+  expect(await screen.findByText("Wrong PIN. 4 attempts left.")).toBeOnTheScreen();
+  expect(screen.getByLabelText(PIN_LABEL)).toHaveDisplayValue("");
+});
+
+it("keeps the PIN for a retry after a connection failure", async () => {
+  fakeApi.disconnect("POST /jobs/j1/start");
+  await renderProviderJob("arrived");
+  await enterText(PIN_LABEL, "4821");
+  await screen.findByText(/can't reach Trato/);
+  fakeApi.on("POST /jobs/j1/start", buildProviderJob("started"));
+
+  await pressButton("Start trip");
+
+  expect(await screen.findByText("Trip in progress")).toBeOnTheScreen();
+});
+
+it("enables PIN entry again when the lock ends", async () => {
+  jest.useFakeTimers();
+  const pinLockedUntil = buildTimestamp(5);
+  await renderProviderJob("arrived", { pinLockedUntil }, { hasFakeTimers: true });
+  expect(screen.getByLabelText(PIN_LABEL)).toBeDisabled();
+
+  await advanceClock(6);
+
+  expect(screen.getByLabelText(PIN_LABEL)).toBeEnabled();
+});
+
+it("opens Rate after completion", async () => {
+  fakeApi.on("POST /jobs/j1/complete", buildProviderJob("completed"));
+  await renderProviderJob("started");
+
+  await pressButton("Complete trip");
+  await pressButton("Completed");
+
+  await waitFor(() => expect(screen).toHavePathname("/jobs/j1/rate"));
+});
