@@ -5,7 +5,6 @@ const UNTRANSPILED_PACKAGES = [
   "@?expo",
   "@react-navigation",
   "standard-navigation",
-  "@gorhom/bottom-sheet",
   "@shopify/flash-list",
   "sonner-native"
 ];

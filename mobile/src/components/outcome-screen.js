@@ -1,9 +1,8 @@
 import { useTranslation } from "react-i18next";
 
-import { navigateHome } from "@/navigation/navigate-home";
-
 import { Button } from "./button";
 import { EmptyState } from "./empty-state";
+import { navigateHome } from "./navigate-home";
 import { Screen } from "./screen";
 import { useAnnouncement } from "./use-announcement";
 

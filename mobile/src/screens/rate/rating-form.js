@@ -13,9 +13,9 @@ import { Card } from "@/components/card";
 import { FormTextField } from "@/components/form-text-field";
 import { AgreedPrice } from "@/components/job/agreed-price";
 import { useOtherParty } from "@/components/job/use-other-party";
+import { navigateHome } from "@/components/navigate-home";
 import { Screen } from "@/components/screen";
 import { spacing } from "@/design/tokens";
-import { navigateHome } from "@/navigation/navigate-home";
 
 import { StarInput } from "./star-input";
 
