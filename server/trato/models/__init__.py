@@ -1,0 +1,18 @@
+"""Importing this package registers every table on `Base.metadata`."""
+
+from trato.models import (  # noqa: F401
+    accounts,
+    auth,
+    documents,
+    events,
+    files,
+    jobs,
+    offers,
+    providers,
+    rate_limits,
+    ratings,
+    requests,
+    threads,
+    track_points,
+    vehicles,
+)
