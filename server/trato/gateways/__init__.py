@@ -1,0 +1,12 @@
+from dataclasses import dataclass
+
+from trato.gateways.file_storage import FileStorage
+from trato.gateways.sms import SmsGateway
+
+
+@dataclass(frozen=True)
+class Gateways:
+    """The external systems that an entry point passes to `create_app`."""
+
+    sms: SmsGateway
+    file_storage: FileStorage

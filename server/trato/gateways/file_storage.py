@@ -1,0 +1,36 @@
+import asyncio
+import os
+from contextlib import suppress
+from pathlib import Path
+from uuid import UUID
+
+from trato.errors import StorageUnavailableError
+
+
+class FileStorage:
+    """JPEG files in a directory that all workers share."""
+
+    def __init__(self, directory: Path) -> None:
+        self._directory = directory
+
+    def get_path(self, file_id: UUID) -> Path:
+        return self._directory / file_id.hex[:2] / f"{file_id}.jpg"
+
+    async def write_file(self, file_id: UUID, content: bytes) -> None:
+        try:
+            await asyncio.to_thread(_write_and_sync, self.get_path(file_id), content)
+        except OSError as error:
+            with suppress(OSError):
+                await self.delete_file(file_id)
+            raise StorageUnavailableError(f"writing the file failed: {error.strerror}") from error
+
+    async def delete_file(self, file_id: UUID) -> None:
+        await asyncio.to_thread(self.get_path(file_id).unlink, missing_ok=True)
+
+
+def _write_and_sync(path: Path, content: bytes) -> None:
+    path.parent.mkdir(mode=0o700, parents=True, exist_ok=True)
+    with path.open("wb") as file:
+        file.write(content)
+        file.flush()
+        os.fsync(file.fileno())

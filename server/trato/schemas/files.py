@@ -1,0 +1,5 @@
+from trato.schemas.base import OutputModel
+
+
+class UploadedFile(OutputModel):
+    url: str
