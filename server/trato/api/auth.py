@@ -1,0 +1,43 @@
+from fastapi import APIRouter, Depends
+
+from trato.api.dependencies import (
+    Context,
+    CurrentPrincipal,
+    IpAddress,
+    PreferredLanguage,
+    Session,
+    limit_concurrent_sms_sends,
+)
+from trato.schemas.auth import CodeReceipt, CodeRequest, CodeVerification, SignInResult
+from trato.services import auth, one_time_codes
+
+router = APIRouter(prefix="/auth", tags=["auth"])
+
+
+@router.post("/code", dependencies=[Depends(limit_concurrent_sms_sends)])
+async def send_sign_in_code(
+    body: CodeRequest,
+    session: Session,
+    context: Context,
+    ip_address: IpAddress,
+    language: PreferredLanguage,
+) -> CodeReceipt:
+    return await one_time_codes.send_code(
+        session,
+        purpose=auth.SIGN_IN_PURPOSE,
+        phone=body.phone,
+        ip_address=ip_address,
+        language=language,
+        sms=context.gateways.sms,
+        settings=context.settings,
+    )
+
+
+@router.post("/verify")
+async def sign_in(body: CodeVerification, session: Session, context: Context) -> SignInResult:
+    return await auth.sign_in(session, phone=body.phone, code=body.code, settings=context.settings)
+
+
+@router.delete("/session", status_code=204)
+async def sign_out(session: Session, principal: CurrentPrincipal) -> None:
+    await auth.sign_out(session, principal=principal)

@@ -1,0 +1,99 @@
+"""Dependencies are async, because FastAPI runs a sync one in its thread pool."""
+
+import asyncio
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from typing import Annotated
+
+from fastapi import Depends, Request
+from fastapi.requests import HTTPConnection
+from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from trato.context import AppContext
+from trato.domain.enums import Language
+from trato.errors import ServerBusyError, UnauthenticatedError
+from trato.models.accounts import User
+from trato.services.auth import Principal, authenticate_token
+from trato.settings import Region
+
+SEMAPHORE_TIMEOUT_SECONDS = 8
+
+
+async def get_context(connection: HTTPConnection) -> AppContext:
+    context: AppContext = connection.app.state.context
+    return context
+
+
+Context = Annotated[AppContext, Depends(get_context)]
+
+
+async def get_region(context: Context) -> Region:
+    return context.settings.region
+
+
+CurrentRegion = Annotated[Region, Depends(get_region)]
+
+
+async def open_session(context: Context) -> AsyncIterator[AsyncSession]:
+    async with context.transactions.open_session() as session:
+        yield session
+
+
+# The function scope commits before the response is sent.
+Session = Annotated[AsyncSession, Depends(open_session, scope="function")]
+Credentials = Annotated[HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))]
+
+
+async def get_principal(session: Session, context: Context, credentials: Credentials) -> Principal:
+    if credentials is None:
+        raise UnauthenticatedError("the Authorization header holds no bearer token")
+    token = credentials.credentials
+    return await authenticate_token(session, token=token, settings=context.settings)
+
+
+CurrentPrincipal = Annotated[Principal, Depends(get_principal)]
+
+
+async def get_current_user(principal: CurrentPrincipal) -> User:
+    return principal.user
+
+
+CurrentUser = Annotated[User, Depends(get_current_user)]
+
+
+async def get_ip_address(request: Request) -> str:
+    return request.client.host if request.client else ""
+
+
+IpAddress = Annotated[str, Depends(get_ip_address)]
+
+
+async def get_language(request: Request) -> Language:
+    is_spanish = request.headers.get("accept-language", "").lower().startswith(Language.SPANISH)
+    return Language.SPANISH if is_spanish else Language.ENGLISH
+
+
+PreferredLanguage = Annotated[Language, Depends(get_language)]
+
+
+async def limit_concurrent_uploads(context: Context) -> AsyncIterator[None]:
+    async with _acquire_semaphore(context.upload_semaphore):
+        yield
+
+
+async def limit_concurrent_sms_sends(context: Context) -> AsyncIterator[None]:
+    async with _acquire_semaphore(context.sms_semaphore):
+        yield
+
+
+@asynccontextmanager
+async def _acquire_semaphore(semaphore: asyncio.Semaphore) -> AsyncIterator[None]:
+    try:
+        await asyncio.wait_for(semaphore.acquire(), SEMAPHORE_TIMEOUT_SECONDS)
+    except TimeoutError:
+        raise ServerBusyError(f"the request queued for {SEMAPHORE_TIMEOUT_SECONDS} s") from None
+    try:
+        yield
+    finally:
+        semaphore.release()

@@ -1,0 +1,21 @@
+from typing import Any
+
+from fastapi.openapi.utils import get_openapi
+from pydantic.json_schema import models_json_schema
+
+from trato.api.router import router
+from trato.schemas.socket import ClientMessage, ServerMessage
+
+API_VERSION = "1.0.0"
+
+
+def build_openapi_document() -> dict[str, Any]:
+    """Describe the HTTP routes, and add the socket's messages to the component schemas."""
+    document = get_openapi(title="Trato", version=API_VERSION, routes=router.routes)
+    _, socket_schemas = models_json_schema(
+        [(ClientMessage, "serialization"), (ServerMessage, "serialization")],
+        ref_template="#/components/schemas/{model}",
+    )
+    schemas = socket_schemas["$defs"] | document["components"]["schemas"]
+    document["components"]["schemas"] = dict(sorted(schemas.items()))
+    return document

@@ -1,0 +1,17 @@
+"""The operator's commands: `python -m trato.cli --help`."""
+
+import typer
+
+from trato.commands.export_openapi import export_openapi
+
+cli = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
+cli.command()(export_openapi)
+
+
+@cli.callback()
+def describe_cli() -> None:
+    """Operate a Trato server. Commands that use the database read DATABASE_URL."""
+
+
+if __name__ == "__main__":
+    cli()

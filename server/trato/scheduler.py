@@ -1,0 +1,58 @@
+"""Periodic tasks. Every worker runs them, so each one is idempotent."""
+
+from collections.abc import Awaitable, Callable
+from dataclasses import dataclass
+
+import structlog
+from apscheduler.schedulers.asyncio import AsyncIOScheduler
+from apscheduler.triggers.base import BaseTrigger
+from apscheduler.triggers.interval import IntervalTrigger
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from trato.context import AppContext
+from trato.database import TRANSIENT_DATABASE_ERRORS
+from trato.services.availability import time_out_providers
+from trato.services.requests import expire_requests
+
+logger = structlog.get_logger()
+
+
+@dataclass(frozen=True)
+class PeriodicTask:
+    name: str
+    trigger: BaseTrigger
+    # Returns the number of records that it processed. It is repeated until that is 0.
+    process_batch: Callable[[AsyncSession], Awaitable[int]]
+
+
+def list_periodic_tasks(context: AppContext) -> list[PeriodicTask]:
+    time_zone = context.settings.region.time_zone
+    every_15_seconds = IntervalTrigger(seconds=15, timezone=time_zone)
+    return [
+        PeriodicTask("expire-requests", every_15_seconds, expire_requests),
+        PeriodicTask("time-out-providers", every_15_seconds, time_out_providers),
+    ]
+
+
+async def run_periodic_task(context: AppContext, task: PeriodicTask) -> None:
+    try:
+        record_count = await context.transactions.process_batches(task.process_batch)
+    except TRANSIENT_DATABASE_ERRORS:
+        logger.warning("task_deferred", task=task.name)
+        return
+    if record_count:
+        logger.info("task_finished", task=task.name, record_count=record_count)
+
+
+def create_scheduler(context: AppContext) -> AsyncIOScheduler:
+    scheduler = AsyncIOScheduler(timezone=context.settings.region.time_zone)
+    for task in list_periodic_tasks(context):
+        # APScheduler's default skips a run that starts more than 1 s late.
+        scheduler.add_job(
+            run_periodic_task,
+            task.trigger,
+            (context, task),
+            name=task.name,
+            misfire_grace_time=None,
+        )
+    return scheduler

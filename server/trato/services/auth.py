@@ -1,0 +1,74 @@
+from dataclasses import dataclass
+from datetime import UTC, datetime, timedelta
+from uuid import UUID, uuid4
+
+import jwt
+from sqlalchemy import bindparam, delete, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from trato.errors import UnauthenticatedError
+from trato.models.accounts import User
+from trato.models.auth import AuthSession
+from trato.realtime.notifications import TokenRevocation
+from trato.realtime.transactions import queue_notification
+from trato.schemas.auth import SignInResult
+from trato.services.accounts import get_account
+from trato.services.one_time_codes import consume_code
+from trato.settings import Settings
+
+SIGN_IN_PURPOSE = "sign_in"
+TOKEN_ALGORITHM = "HS256"
+TOKEN_LIFETIME = timedelta(days=90)
+
+_SELECT_TOKEN_USER = (
+    select(User)
+    .join(AuthSession)
+    .where(AuthSession.id == bindparam("auth_session_id"), User.auth_sub == bindparam("auth_sub"))
+)
+
+
+@dataclass(frozen=True)
+class Principal:
+    user: User
+    auth_session_id: UUID
+
+
+async def sign_in(
+    session: AsyncSession, *, phone: str, code: str, settings: Settings
+) -> SignInResult:
+    """Issue a token for `phone`, and create its user on the first sign-in."""
+    await consume_code(session, purpose=SIGN_IN_PURPOSE, phone=phone, code=code, settings=settings)
+    user = await session.scalar(select(User).where(User.phone == phone))
+    if user is None:
+        user = User(phone=phone)
+        session.add(user)
+        await session.flush()
+    token = issue_token(session, user=user, settings=settings)
+    return SignInResult(token=token, user=await get_account(session, user=user))
+
+
+def issue_token(session: AsyncSession, *, user: User, settings: Settings) -> str:
+    expires_at = datetime.now(UTC) + TOKEN_LIFETIME
+    auth_session = AuthSession(id=uuid4(), user_id=user.id, expires_at=expires_at)
+    session.add(auth_session)
+    claims = {"sub": user.auth_sub, "jti": str(auth_session.id), "exp": expires_at}
+    return jwt.encode(claims, settings.secret_key.get_secret_value(), TOKEN_ALGORITHM)
+
+
+async def authenticate_token(session: AsyncSession, *, token: str, settings: Settings) -> Principal:
+    try:
+        claims = jwt.decode(token, settings.secret_key.get_secret_value(), [TOKEN_ALGORITHM])
+    except jwt.InvalidTokenError:
+        raise UnauthenticatedError("token is malformed, expired or wrongly signed") from None
+    auth_session_id = UUID(claims["jti"])
+    user = await session.scalar(
+        _SELECT_TOKEN_USER, {"auth_session_id": auth_session_id, "auth_sub": claims["sub"]}
+    )
+    if user is None:
+        raise UnauthenticatedError("token is revoked")
+    return Principal(user, auth_session_id)
+
+
+async def sign_out(session: AsyncSession, *, principal: Principal) -> None:
+    await session.execute(delete(AuthSession).where(AuthSession.id == principal.auth_session_id))
+    queue_notification(session, TokenRevocation(user_id=principal.user.id))

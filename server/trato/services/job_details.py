@@ -1,0 +1,84 @@
+"""Jobs as their parties see them."""
+
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import joinedload
+
+from trato.domain.enums import JobStatus, Role, Service
+from trato.domain.job_transitions import MAX_PIN_ATTEMPTS
+from trato.models.accounts import User
+from trato.models.jobs import JOB_IS_OPEN, Job
+from trato.schemas.jobs import JobDetail, JobPage, JobQuery, JobSummary, TimelineEntry
+from trato.schemas.locations import Position
+from trato.services.jobs import list_allowed_actions
+from trato.services.pagination import encode_cursor, fetch_page
+from trato.services.providers import build_provider_summary
+from trato.services.track_points import find_latest_position
+
+
+async def list_jobs(session: AsyncSession, *, user: User, query: JobQuery) -> JobPage:
+    """Return the caller's jobs, newest first."""
+    statement = select(Job).options(joinedload(Job.request))
+    if query.state:
+        statement = statement.where(JOB_IS_OPEN if query.state == "open" else ~JOB_IS_OPEN)
+
+    # One index scan per role. An OR of both columns would sort the caller's whole history.
+    jobs: list[Job] = []
+    has_more = False
+    for role, column in ((Role.CUSTOMER, Job.customer_id), (Role.PROVIDER, Job.provider_id)):
+        if query.role in (None, role):
+            role_jobs, role_cursor = await fetch_page(
+                session,
+                statement.where(column == user.id),
+                query,
+                sort_key=(Job.assigned_at, Job.id),
+            )
+            jobs += role_jobs
+            has_more = has_more or role_cursor is not None or len(jobs) > query.limit
+    page = sorted(jobs, key=lambda job: (job.assigned_at, job.id), reverse=True)[: query.limit]
+    return JobPage(
+        items=[JobSummary.from_object(job, role=job.get_role(user.id)) for job in page],
+        next_cursor=encode_cursor([page[-1].assigned_at, page[-1].id]) if has_more else None,
+    )
+
+
+async def build_job_detail(session: AsyncSession, job: Job, user: User) -> JobDetail:
+    role = job.get_role(user.id)
+    has_recipient = role is Role.CUSTOMER and job.request.service is not Service.RIDE
+    return JobDetail.from_object(
+        job,
+        role=role,
+        provider=build_provider_summary(job.provider),
+        allowed_actions=list_allowed_actions(job, user),
+        timeline=build_timeline(job),
+        provider_position=await find_provider_position(session, job),
+        pin_attempts_left=0 if job.is_pin_locked else MAX_PIN_ATTEMPTS - job.pin_attempts,
+        pin_locked_until=job.pin_locked_until if job.is_pin_locked else None,
+        my_rating=job.find_rating(user.id),
+        share_token=job.get_share_token(user.id),
+        recipient_token=job.recipient_share_token if has_recipient else None,
+        shares_location=job.is_active and (role is Role.PROVIDER or job.customer_shares_location),
+    )
+
+
+def build_timeline(job: Job) -> list[TimelineEntry]:
+    times = [
+        (JobStatus.ASSIGNED, job.assigned_at),
+        (JobStatus.ARRIVED, job.arrived_at),
+        (JobStatus.STARTED, job.started_at),
+        (JobStatus.PICKED_UP, job.picked_up_at),
+        (job.status, job.closed_at),
+    ]
+    return [TimelineEntry(status=status, at=at) for status, at in times if at]
+
+
+async def find_provider_position(session: AsyncSession, job: Job) -> Position | None:
+    """Return the position during an active job, from the profile until a track point arrives."""
+    if not job.is_active:
+        return None
+    if position := await find_latest_position(session, job_id=job.id, user_id=job.provider_id):
+        return position
+    provider = job.provider
+    if provider.last_seen_at is None:
+        return None
+    return Position(lat=provider.last_lat, lng=provider.last_lng, at=provider.last_seen_at)

@@ -1,0 +1,70 @@
+"""The matching rule, as SQL conditions over one `ProviderProfile` and one `Request`.
+
+The nearby list, the broadcast, offering and accepting all use these conditions. A statement that
+contains `IS_ELIGIBLE` needs the parameter `today`, the current date in the region.
+"""
+
+from datetime import UTC, datetime, timedelta
+
+from sqlalchemy import DateTime, Float, and_, any_, bindparam, case, exists, func, or_, select
+from sqlalchemy.orm import aliased
+
+from trato.domain.eligibility import RIDE_DOCUMENT_TYPES
+from trato.domain.enums import Service
+from trato.domain.job_transitions import MIN_SCHEDULE_GAP
+from trato.models.documents import DOCUMENT_IS_IN_FORCE, Document
+from trato.models.jobs import JOB_IS_ACTIVE, JOB_IS_OPEN, Job
+from trato.models.providers import ProviderProfile
+from trato.models.requests import REQUEST_HAS_OPEN_STATUS, Request
+from trato.models.vehicles import Vehicle
+
+POSITION_TIMEOUT = timedelta(minutes=5)
+
+# Evaluated at each execution.
+_NOW = bindparam("now", type_=DateTime(timezone=True), callable_=lambda: datetime.now(UTC))
+_ScheduledRequest = aliased(Request)
+
+PICKUP_DISTANCE_KM = Request.pickup_position.op("<->", return_type=Float)(ProviderProfile.position)
+REQUEST_IS_OPEN = and_(REQUEST_HAS_OPEN_STATUS, Request.expires_at > _NOW)
+HAS_RECENT_POSITION = ProviderProfile.last_seen_at > _NOW - POSITION_TIMEOUT
+HAS_ACTIVE_JOB = exists().where(Job.provider_id == ProviderProfile.user_id, JOB_IS_ACTIVE)
+
+# `eligible_services` does not reflect an expiry until the nightly task has run.
+HAS_OVERDUE_DOCUMENT = exists().where(
+    Document.provider_id == ProviderProfile.user_id,
+    DOCUMENT_IS_IN_FORCE,
+    Document.expires_at < bindparam("today"),
+    or_(
+        Document.type.not_in(sorted(RIDE_DOCUMENT_TYPES)),
+        ProviderProfile.services.contains([Service.RIDE]),
+    ),
+)
+_CAPACITY_KG = (
+    select(Vehicle.capacity_kg).where(Vehicle.id == ProviderProfile.vehicle_id).scalar_subquery()
+)
+_HAS_SCHEDULE_CONFLICT = exists().where(
+    Job.provider_id == ProviderProfile.user_id,
+    JOB_IS_OPEN,
+    Job.request_id == _ScheduledRequest.id,
+    func.abs(func.extract("epoch", _ScheduledRequest.scheduled_at - Request.scheduled_at))
+    < MIN_SCHEDULE_GAP.total_seconds(),
+)
+
+IS_ELIGIBLE = and_(
+    ProviderProfile.user_id != Request.customer_id,
+    Request.service == any_(ProviderProfile.eligible_services),
+    ~HAS_OVERDUE_DOCUMENT,
+    or_(Request.weight_kg.is_(None), Request.weight_kg <= _CAPACITY_KG),
+)
+_IS_AVAILABLE = and_(
+    ProviderProfile.online,
+    HAS_RECENT_POSITION,
+    ProviderProfile.radius_km >= PICKUP_DISTANCE_KM,
+    ~HAS_ACTIVE_JOB,
+)
+
+IS_MATCH = and_(IS_ELIGIBLE, _IS_AVAILABLE)
+IS_ACCEPTABLE = and_(
+    IS_ELIGIBLE,
+    case((Request.scheduled_at.is_(None), _IS_AVAILABLE), else_=~_HAS_SCHEDULE_CONFLICT),
+)

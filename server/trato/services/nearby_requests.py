@@ -1,0 +1,150 @@
+"""Requests as providers see them."""
+
+from collections.abc import Collection
+from typing import Annotated
+from uuid import UUID
+
+from pydantic import Field, TypeAdapter
+from sqlalchemy import Float, bindparam, select, true
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import joinedload
+
+from trato.domain.enums import OfferStatus, RequestStatus, Role
+from trato.errors import NotFoundError, RoleRequiredError
+from trato.models.accounts import User
+from trato.models.jobs import Job
+from trato.models.offers import Offer
+from trato.models.providers import ProviderProfile
+from trato.models.requests import Request
+from trato.realtime.notifications import UserMessage
+from trato.schemas.events import RequestEventData
+from trato.schemas.offers import OfferSummary
+from trato.schemas.pagination import PageQuery
+from trato.schemas.requests import RequestDetail, RequestPage
+from trato.schemas.socket import RequestClosedEvent, RequestNewEvent
+from trato.services.matching import IS_MATCH, PICKUP_DISTANCE_KM, REQUEST_IS_OPEN
+from trato.services.pagination import decode_cursor, encode_cursor
+from trato.settings import Region
+
+_offset_adapter: TypeAdapter[int] = TypeAdapter(Annotated[int, Field(ge=0, le=1_000_000)])
+
+_IS_CALLER = ProviderProfile.user_id == bindparam("provider_id")
+_SELECT_CARDS = (
+    select(Request, PICKUP_DISTANCE_KM)
+    .join(ProviderProfile, _IS_CALLER)
+    .options(joinedload(Request.customer))
+)
+# The GiST index returns rows nearest first only for a constant operand, hence the subquery.
+_CALLER_POSITION = select(ProviderProfile.position).where(_IS_CALLER).correlate(None)
+_SELECT_NEARBY_CARDS = (
+    _SELECT_CARDS.where(REQUEST_IS_OPEN, IS_MATCH)
+    .order_by(
+        Request.pickup_position.op("<->", return_type=Float)(_CALLER_POSITION.scalar_subquery())
+    )
+    .offset(bindparam("offset"))
+    .limit(bindparam("limit"))
+)
+_SELECT_CARD = _SELECT_CARDS.add_columns(REQUEST_IS_OPEN & IS_MATCH).where(
+    Request.id == bindparam("request_id")
+)
+_SELECT_MATCHING_PROVIDERS = (
+    select(ProviderProfile.user_id, PICKUP_DISTANCE_KM)
+    .join_from(Request, ProviderProfile, true())
+    .where(Request.id == bindparam("request_id"), IS_MATCH)
+)
+# Oldest first, so that a dictionary built from the rows keeps the latest offer.
+_SELECT_OFFERS = (
+    select(Offer).where(Offer.request_id.in_(bindparam("request_ids"))).order_by(Offer.created_at)
+)
+_SELECT_OWN_OFFERS = _SELECT_OFFERS.where(Offer.provider_id == bindparam("provider_id"))
+
+
+async def list_nearby_requests(
+    session: AsyncSession, *, user: User, query: PageQuery, region: Region
+) -> RequestPage:
+    """Return the open requests that match the caller, nearest pickup first."""
+    if Role.PROVIDER not in user.roles:
+        raise RoleRequiredError(Role.PROVIDER)
+    offset = decode_cursor(query.cursor, _offset_adapter) if query.cursor else 0
+    parameters = {"provider_id": user.id, "today": region.get_today()}
+    result = await session.execute(
+        _SELECT_NEARBY_CARDS, {**parameters, "offset": offset, "limit": query.limit + 1}
+    )
+    rows = result.all()
+    offers = await _get_latest_offers(session, user, [request.id for request, _ in rows])
+    return RequestPage(
+        items=[
+            _personalize_card(_build_card(request), distance_km, offers.get(request.id))
+            for request, distance_km in rows[: query.limit]
+        ],
+        next_cursor=encode_cursor(offset + query.limit) if len(rows) > query.limit else None,
+    )
+
+
+async def get_request_for_provider(
+    session: AsyncSession, *, user: User, request_id: UUID, region: Region
+) -> RequestDetail:
+    """Return a request that matches the caller, or holds their pending or accepted offer."""
+    parameters = {"provider_id": user.id, "request_id": request_id, "today": region.get_today()}
+    if row := (await session.execute(_SELECT_CARD, parameters)).first():
+        request, distance_km, is_visible = row
+        offer = (await _get_latest_offers(session, user, [request_id])).get(request_id)
+        card = _personalize_card(_build_card(request), distance_km, offer)
+        if offer and offer.status is OfferStatus.ACCEPTED:
+            card.recipient_name = request.recipient_name
+            card.job_id = await session.scalar(select(Job.id).where(Job.request_id == request_id))
+            return card
+        if is_visible or (offer and offer.effective_status is OfferStatus.PENDING):
+            return card
+    raise NotFoundError(f"request id={request_id} not found")
+
+
+async def build_request_messages(
+    session: AsyncSession, request_id: UUID, connected_user_ids: Collection[UUID], *, region: Region
+) -> list[UserMessage]:
+    """Return `request.new` or `request.closed` for each connected provider that matches."""
+    rows = await session.execute(
+        _SELECT_MATCHING_PROVIDERS, {"request_id": request_id, "today": region.get_today()}
+    )
+    distances = {user_id: distance for user_id, distance in rows if user_id in connected_user_ids}
+    if not distances:
+        return []
+
+    request = await session.get_one(Request, request_id, options=[joinedload(Request.customer)])
+    if request.effective_status is not RequestStatus.OPEN:
+        data = RequestEventData(request_id=request_id, status=request.effective_status)
+        text = RequestClosedEvent(data=data).model_dump_json()
+        return [UserMessage(user_id=user_id, text=text) for user_id in distances]
+
+    offers = await session.scalars(_SELECT_OFFERS, {"request_ids": [request_id]})
+    offers_by_provider_id = {offer.provider_id: offer for offer in offers}
+    card = _build_card(request)
+    messages = []
+    for user_id, distance_km in distances.items():
+        own_card = _personalize_card(card, distance_km, offers_by_provider_id.get(user_id))
+        text = RequestNewEvent(data=own_card).model_dump_json()
+        messages.append(UserMessage(user_id=user_id, text=text))
+    return messages
+
+
+async def _get_latest_offers(
+    session: AsyncSession, user: User, request_ids: list[UUID]
+) -> dict[UUID, Offer]:
+    parameters = {"provider_id": user.id, "request_ids": request_ids}
+    offers = await session.scalars(_SELECT_OWN_OFFERS, parameters)
+    return {offer.request_id: offer for offer in offers}
+
+
+def _build_card(request: Request) -> RequestDetail:
+    return RequestDetail.from_object(request, recipient_name=None)
+
+
+def _personalize_card(
+    card: RequestDetail, distance_km: float | None, offer: Offer | None
+) -> RequestDetail:
+    return card.model_copy(
+        update={
+            "pickup_distance_km": None if distance_km is None else round(distance_km, 2),
+            "my_offer": OfferSummary.model_validate(offer) if offer else None,
+        }
+    )

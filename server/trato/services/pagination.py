@@ -1,0 +1,53 @@
+"""Keyset pagination, whose cost does not depend on the depth of the page."""
+
+from base64 import urlsafe_b64decode, urlsafe_b64encode
+from collections.abc import Sequence
+from datetime import datetime
+from typing import TypeVar
+from uuid import UUID
+
+from pydantic import TypeAdapter
+from pydantic_core import to_json
+from sqlalchemy import Select, tuple_
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import InstrumentedAttribute
+
+from trato.errors import InvalidInputError
+from trato.schemas.base import Timestamp
+from trato.schemas.pagination import PageQuery
+
+RecordT = TypeVar("RecordT")
+KeyT = TypeVar("KeyT")
+
+_time_key_adapter = TypeAdapter(tuple[Timestamp, UUID])
+
+
+def encode_cursor(key: object) -> str:
+    return urlsafe_b64encode(to_json(key)).decode()
+
+
+def decode_cursor(cursor: str, key_adapter: TypeAdapter[KeyT]) -> KeyT:
+    try:
+        return key_adapter.validate_json(urlsafe_b64decode(cursor))
+    except ValueError:
+        raise InvalidInputError(f"cursor={cursor!r} is not a nextCursor of this list") from None
+
+
+async def fetch_page(
+    session: AsyncSession,
+    statement: Select[RecordT],
+    query: PageQuery,
+    *,
+    sort_key: tuple[InstrumentedAttribute[datetime], InstrumentedAttribute[UUID]],
+    oldest_first: bool = False,
+) -> tuple[Sequence[RecordT], str | None]:
+    """Return one page of `statement`, newest first by default, and the next page's cursor."""
+    if query.cursor:
+        key, last_key = tuple_(*sort_key), decode_cursor(query.cursor, _time_key_adapter)
+        statement = statement.where(key > last_key if oldest_first else key < last_key)
+    order = [column.asc() if oldest_first else column.desc() for column in sort_key]
+    records = (await session.scalars(statement.order_by(*order).limit(query.limit + 1))).all()
+    if len(records) <= query.limit:
+        return records, None
+    page = records[: query.limit]
+    return page, encode_cursor([getattr(page[-1], column.key) for column in sort_key])

@@ -1,0 +1,77 @@
+from uuid import UUID
+
+from sqlalchemy import bindparam, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from trato.domain.eligibility import Eligibility, evaluate_eligibility
+from trato.domain.enums import Role
+from trato.errors import RoleRequiredError
+from trato.models.documents import Document
+from trato.models.providers import ProviderProfile
+from trato.models.vehicles import Vehicle
+from trato.realtime.transactions import queue_event
+from trato.schemas.events import ProviderEventData, ProviderUpdateEvent
+from trato.schemas.providers import ProviderDetail, ProviderSummary
+from trato.services.locking import add_row_lock
+from trato.settings import Region
+
+_SELECT_PROVIDER = select(ProviderProfile).where(ProviderProfile.user_id == bindparam("user_id"))
+_LOCK_PROVIDER = add_row_lock(_SELECT_PROVIDER, ProviderProfile)
+
+
+async def get_provider(
+    session: AsyncSession, user_id: UUID, *, lock: bool = False
+) -> ProviderProfile:
+    statement = _LOCK_PROVIDER if lock else _SELECT_PROVIDER
+    provider = await session.scalar(statement, {"user_id": user_id})
+    if provider is None:
+        raise RoleRequiredError(Role.PROVIDER)
+    return provider
+
+
+async def find_current_vehicle(session: AsyncSession, provider: ProviderProfile) -> Vehicle | None:
+    return await session.get(Vehicle, provider.vehicle_id) if provider.vehicle_id else None
+
+
+async def list_current_documents(session: AsyncSession, provider_id: UUID) -> list[Document]:
+    """Return the provider's documents that are not replaced, oldest first."""
+    documents = await session.scalars(
+        select(Document)
+        .where(Document.provider_id == provider_id, Document.replaced_at.is_(None))
+        .order_by(Document.created_at)
+    )
+    return list(documents)
+
+
+async def get_eligibility(
+    session: AsyncSession, provider: ProviderProfile, region: Region
+) -> Eligibility:
+    return evaluate_eligibility(
+        services=provider.services,
+        documents=await list_current_documents(session, provider.user_id),
+        has_vehicle=provider.vehicle_id is not None,
+        is_suspended=provider.suspended_at is not None,
+        today=region.get_today(),
+    )
+
+
+async def build_provider_detail(
+    session: AsyncSession, provider: ProviderProfile, region: Region
+) -> ProviderDetail:
+    eligibility = await get_eligibility(session, provider, region)
+    return ProviderDetail.from_object(
+        provider,
+        status=eligibility.status,
+        eligible_services=eligibility.services,
+        online=provider.online and bool(eligibility.services),
+        vehicle=await find_current_vehicle(session, provider),
+    )
+
+
+def build_provider_summary(provider: ProviderProfile) -> ProviderSummary:
+    return ProviderSummary.from_object(provider.user, trip_count=provider.trip_count)
+
+
+def queue_provider_update(session: AsyncSession, provider: ProviderProfile) -> None:
+    data = ProviderEventData(status=provider.status, online=provider.online)
+    queue_event(session, [provider.user_id], ProviderUpdateEvent(data=data))
