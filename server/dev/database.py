@@ -1,3 +1,4 @@
+import asyncio
 import secrets
 import sys
 from collections.abc import Iterator
@@ -10,6 +11,7 @@ from alembic.config import Config
 from psycopg import sql
 from sqlalchemy import exc, make_url
 
+from trato.commands.import_addresses import import_bundled_addresses
 from trato.settings import CoreSettings
 
 SERVER_DIRECTORY = Path(__file__).parents[1]
@@ -60,6 +62,7 @@ def migrate_database(database_url: str) -> None:
 def prepare_database(settings: CoreSettings) -> None:
     """Migrate the database, and import the bundled addresses if the index is empty."""
     migrate_database(settings.database_url)
+    asyncio.run(import_bundled_addresses(settings))
 
 
 @contextmanager

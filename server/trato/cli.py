@@ -3,9 +3,11 @@
 import typer
 
 from trato.commands.export_openapi import export_openapi
+from trato.commands.import_addresses import import_addresses
 
 cli = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
 cli.command()(export_openapi)
+cli.command()(import_addresses)
 
 
 @cli.callback()

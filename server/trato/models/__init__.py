@@ -2,6 +2,7 @@
 
 from trato.models import (  # noqa: F401
     accounts,
+    addresses,
     auth,
     documents,
     events,
