@@ -2,6 +2,7 @@ from fastapi import APIRouter
 
 from trato.api import (
     accounts,
+    addresses,
     auth,
     events,
     files,
@@ -24,6 +25,7 @@ router.include_router(system.router)
 router.include_router(auth.router)
 router.include_router(accounts.router)
 router.include_router(files.router)
+router.include_router(addresses.router)
 router.include_router(quotes.router)
 router.include_router(requests.router)
 router.include_router(offers.router)
