@@ -20,7 +20,7 @@ SERVER_DIRECTORY = Path(__file__).parents[1]
 def create_database(database_url: str) -> None:
     """Create the database that `database_url` names, unless it exists."""
     name = make_url(database_url).database
-    with _connect_to_server(database_url) as connection:
+    with connect_to_server(database_url) as connection:
         if not connection.execute("SELECT FROM pg_database WHERE datname = %s", [name]).rowcount:
             statement = sql.SQL("CREATE DATABASE {} TEMPLATE template0 ENCODING 'UTF8'")
             connection.execute(statement.format(sql.Identifier(name)))
@@ -28,7 +28,7 @@ def create_database(database_url: str) -> None:
 
 def drop_database(database_url: str) -> None:
     name = make_url(database_url).database
-    with _connect_to_server(database_url) as connection:
+    with connect_to_server(database_url) as connection:
         # WITH (FORCE) fails for a role that may not terminate an autovacuum worker.
         connection.execute(
             "SELECT pg_terminate_backend(pid) FROM pg_stat_activity "
@@ -77,5 +77,5 @@ def exit_on_database_error(database_url: str) -> Iterator[None]:
         )
 
 
-def _connect_to_server(database_url: str) -> psycopg.Connection:
+def connect_to_server(database_url: str) -> psycopg.Connection:
     return psycopg.connect(database_url, dbname="postgres", autocommit=True, connect_timeout=5)

@@ -1,0 +1,5 @@
+// These ports differ from those of `npm run dev`, so that both can run at once.
+module.exports = {
+  API_URL: "http://127.0.0.1:18000",
+  PREVIEW_URL: "http://localhost:18082"
+};
