@@ -17,6 +17,9 @@ function createProjects({ testMatch, setupFile }) {
     rootDir: path.dirname(__dirname),
     resolver: "react-native-worklets/jest/resolver.js",
     testMatch,
+    // Passing a fake immediate to the real clearImmediate, as StatusBar would after a switch back
+    // to real timers, stalls Node's immediate queue.
+    fakeTimers: { doNotFake: ["setImmediate", "clearImmediate", "nextTick", "queueMicrotask"] },
     setupFilesAfterEnv: ["<rootDir>/test/native-mocks.js", "<rootDir>/test/setup.js", setupFile],
     transformIgnorePatterns: [
       `/node_modules/(?!${UNTRANSPILED_PACKAGES.join("|")})`,

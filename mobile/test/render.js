@@ -65,7 +65,8 @@ async function renderRoutes(routes, options = {}) {
     wrapper: ({ children }) => <AppProviders adapters={adapters}>{children}</AppProviders>
   });
   // renderRouter turns fake timers on. Timers set during the first render run before they end.
-  await act(() => jest.advanceTimersByTimeAsync(1));
+  act(() => jest.advanceTimersByTime(1));
   if (!options.hasFakeTimers) jest.useRealTimers();
+  await act(async () => {});
   return Object.assign(view, { adapters });
 }

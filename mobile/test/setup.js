@@ -1,6 +1,7 @@
+import "@/i18n";
+
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { notifyManager } from "@tanstack/react-query";
-import { act, configure } from "@testing-library/react-native";
+import { configure } from "@testing-library/react-native";
 import { toast } from "sonner-native";
 
 import { queryClient } from "@/api/query-client";
@@ -8,9 +9,6 @@ import { queryClient } from "@/api/query-client";
 import { terminateApp } from "./terminate-app";
 
 configure({ asyncUtilTimeout: 5000 });
-
-// Renders a query result as soon as it arrives, with fake timers too.
-notifyManager.setNotifyFunction((notify) => act(() => void notify()));
 
 // Retries run without delay, and no garbage collection timer outlives a test.
 const { queries, mutations } = queryClient.getDefaultOptions();
