@@ -3,6 +3,7 @@ import { AxiosError, create, isAxiosError, isCancel } from "axios";
 import { createConnectionError, createResponseError } from "@/api/api-error";
 import { getBaseUrl } from "@/api/base-url";
 import { syncServerClock } from "@/api/server-clock";
+import { i18n } from "@/i18n";
 import { handleRejectedToken, useAuthStore } from "@/state/auth-store";
 
 const REQUEST_TIMEOUT_MS = 15_000;
@@ -31,7 +32,8 @@ async function sendRequest(options) {
     const response = await httpClient.request({
       ...options,
       baseURL: getBaseUrl(),
-      headers: buildAuthHeaders(token)
+      // The server writes SMS texts in this language.
+      headers: { ...buildAuthHeaders(token), "Accept-Language": i18n.language }
     });
     syncServerClock(response.headers.date);
     return response.data;

@@ -6,11 +6,22 @@ import { queryKeys } from "@/api/query-keys";
 
 const NEARBY_REFETCH_INTERVAL_MS = 60_000;
 
+// Stands for the profile of a user who has not yet chosen a service, and so has none on the server.
+const EMPTY_PROVIDER = {
+  status: "unverified",
+  services: [],
+  eligibleServices: [],
+  radiusKm: 10,
+  online: false,
+  positionTimedOut: false,
+  tripCount: 0,
+  vehicle: null
+};
+
 export function useProvider({ enabled = true } = {}) {
   return useQuery({
     queryKey: queryKeys.provider,
-    /** @returns {Promise<import("./schema").ProviderDetail>} */
-    queryFn: ({ signal }) => api.get("/provider", { signal }),
+    queryFn: fetchProvider,
     enabled
   });
 }
@@ -41,6 +52,16 @@ export function useNearbyRequests({ enabled }) {
     // Events cover new and closed requests, but not those that the provider drives toward.
     refetchInterval: NEARBY_REFETCH_INTERVAL_MS
   });
+}
+
+/** @returns {Promise<import("./schema").ProviderDetail>} */
+async function fetchProvider({ signal }) {
+  try {
+    return await api.get("/provider", { signal });
+  } catch (error) {
+    if (error.code === "role_required") return EMPTY_PROVIDER;
+    throw error;
+  }
 }
 
 function cacheProvider(provider) {

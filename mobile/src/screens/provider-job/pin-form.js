@@ -27,7 +27,7 @@ export function PinForm({ job }) {
   }
 
   function describeError(error) {
-    if (!error || lockMessage || error.code === "pin_locked") return undefined;
+    if (!error || isLockError(error)) return undefined;
     if (error.code === "wrong_pin") return t("wrong", { count: error.details.attemptsLeft });
     return getErrorMessage(error);
   }
@@ -45,7 +45,7 @@ export function PinForm({ job }) {
         onComplete={submitPin}
         editable={!lockMessage}
         error={describeError(startJob.error)}
-        hint={lockMessage ? undefined : t("attemptsLeft", { count: job.pinAttemptsLeft })}
+        hint={job.pinAttemptsLeft > 0 ? t("attemptsLeft", { count: job.pinAttemptsLeft }) : null}
       />
       <Button
         label={t("start")}
@@ -55,4 +55,9 @@ export function PinForm({ job }) {
       />
     </>
   );
+}
+
+/** The lock's countdown reports these errors, and it disappears when the lock ends. */
+function isLockError(error) {
+  return error.code === "pin_locked" || error.details.attemptsLeft === 0;
 }
