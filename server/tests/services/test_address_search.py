@@ -65,6 +65,7 @@ async def session(settings):
         ("bv artigas esq. rivera", "Bulevar General Artigas y Avenida General Rivera"),
         ("batlle y ordoñez y av italia", "Bulevar José Batlle y Ordóñez y Avenida Italia"),
         ("ejido esquina 18 de julio, montevideo", "Ejido y Avenida 18 de Julio"),
+        ("ejido entre colonia y mercedes", "Ejido y Colonia"),
         ("herrera y obes 1215", "Julio Herrera y Obes 1215"),
         ("treinta y tres", "Treinta y Tres"),
         # Named points

@@ -13,6 +13,8 @@ TRAILING_WEIGHT_FACTOR = 0.25
 
 UNIT_PATTERN = re.compile(rf"(\d.*?) (?:{'|'.join(UNIT_WORDS)})\b.*")
 NUMBER_WORD_PATTERN = re.compile(rf"\b(?:{'|'.join(NUMBER_WORDS)}) (?=\d)")
+# "ejido entre colonia y mercedes" names a block, which is searched as its first corner.
+BLOCK_PATTERN = re.compile(r" entre (.+?) y .*")
 
 
 @dataclass(frozen=True)
@@ -29,7 +31,9 @@ class Token:
 def parse_query(query: str) -> list[Token]:
     """Return the tokens of `query`, up to an apartment if it names one."""
     text = " , ".join(normalize_name(part) for part in query.replace("&", " y ").split(","))
-    text = NUMBER_WORD_PATTERN.sub("", UNIT_PATTERN.sub(r"\1", text))
+    text = UNIT_PATTERN.sub(r"\1", text)
+    text = NUMBER_WORD_PATTERN.sub("", text)
+    text = BLOCK_PATTERN.sub(r" y \1", text)
 
     tokens = []
     has_name = is_after_number = is_after_comma = False
