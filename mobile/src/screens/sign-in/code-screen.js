@@ -47,8 +47,9 @@ function CodeForm({ phone, resendAfterSeconds }) {
   function handleError(error) {
     if (error.isTransient) return;
     setCode("");
-    if (error.code === "code_locked") {
-      startLock(error.retryAfterSeconds);
+    // The wrong code that starts the lock carries the delay too, not only the 429 after it.
+    if (error.details.retryAfterSeconds) {
+      startLock(error.details.retryAfterSeconds);
       verifyCode.reset();
     }
   }

@@ -1,0 +1,64 @@
+import { screen } from "@testing-library/react-native";
+
+import { buildUser } from "@test/factories";
+import { fakeApi } from "@test/fake-api";
+import { enterText, pressButton } from "@test/interactions";
+import { renderApp } from "@test/render";
+
+async function openEditProfile(user = buildUser()) {
+  fakeApi.on("PATCH /me", ({ body }) => ({ ...user, ...body }));
+  await renderApp({ url: "/profile", user });
+  await pressButton(/Edit profile/);
+}
+
+it("shows the saved name on Profile", async () => {
+  await openEditProfile();
+  await enterText("Your name", "Lucía Gómez");
+
+  await pressButton("Save");
+
+  expect(await screen.findByText("Lucía Gómez")).toBeOnTheScreen();
+});
+
+it("shows a failed save", async () => {
+  await openEditProfile();
+  fakeApi.disconnect("PATCH /me");
+
+  await pressButton("Save");
+
+  expect(await screen.findByText(/can't reach Trato/)).toBeOnTheScreen();
+});
+
+it("goes back without a question when nothing has changed", async () => {
+  await openEditProfile();
+
+  await pressButton("Back");
+
+  expect(await screen.findByText("Lucía Pereira")).toBeOnTheScreen();
+});
+
+it("keeps unsaved changes when the user declines to discard them", async () => {
+  await openEditProfile();
+  await enterText("Your name", "Lucía Gómez");
+  await pressButton("Back");
+
+  await pressButton("Keep editing");
+
+  expect(screen.getByLabelText("Your name")).toHaveDisplayValue("Lucía Gómez");
+});
+
+it("goes back when the user discards the changes", async () => {
+  await openEditProfile();
+  await enterText("Your name", "Lucía Gómez");
+  await pressButton("Back");
+
+  await pressButton("Discard");
+
+  expect(await screen.findByText("Lucía Pereira")).toBeOnTheScreen();
+});
+
+it("warns a provider that a change needs a new face check", async () => {
+  await openEditProfile(buildUser({ roles: ["customer", "provider"] }));
+
+  expect(await screen.findByText(/face check must be approved again/)).toBeOnTheScreen();
+});
