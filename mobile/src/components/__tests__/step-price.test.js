@@ -1,4 +1,4 @@
-import { stepPrice } from "@/components/price-step";
+import { stepPrice } from "@/components/step-price";
 
 it.each([
   { amount: 6700, minorDigits: 2, expectedAmount: 7000 },
