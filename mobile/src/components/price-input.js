@@ -13,7 +13,7 @@ import { AppText } from "./app-text";
 import { FieldMessage } from "./field-message";
 import { getFieldStyle, INPUT_APPEARANCE } from "./field-style";
 import { IconButton } from "./icon-button";
-import { stepPrice } from "./step-price";
+import { stepPrice } from "./price-step";
 import { Row } from "./row";
 
 /**

@@ -1,4 +1,4 @@
-import { stepPrice } from "@/components/step-price";
+import { stepPrice } from "@/components/price-step";
 
 it.each([
   { amount: 6700, minorDigits: 2, expectedAmount: 7000 },
