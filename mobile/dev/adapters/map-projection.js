@@ -21,11 +21,11 @@ export function fitCamera(positions, { width, height }) {
   const points = positions.map(projectPosition);
   const horizontal = fitAxis(
     points.map(({ x }) => x),
-    width
+    width - CAMERA_MARGIN.left - CAMERA_MARGIN.right
   );
   const vertical = fitAxis(
     points.map(({ y }) => y),
-    height
+    height - CAMERA_MARGIN.top - CAMERA_MARGIN.bottom
   );
   return {
     x: horizontal.center,
@@ -37,8 +37,7 @@ export function fitCamera(positions, { width, height }) {
 function fitAxis(values, length) {
   const min = Math.min(...values);
   const max = Math.max(...values);
-  const usableLength = Math.max(length - 2 * CAMERA_MARGIN, CAMERA_MARGIN);
-  return { center: (min + max) / 2, scale: usableLength / (max - min) };
+  return { center: (min + max) / 2, scale: Math.max(length, 1) / (max - min) };
 }
 
 export function panCamera({ x, y, scale }, deltaX, deltaY) {

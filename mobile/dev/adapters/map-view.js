@@ -19,10 +19,12 @@ import streetMap from "./montevideo.svg";
 
 const STREET_MAP_NORTH_WEST = { lat: -34.8, lng: -56.34 };
 const STREET_MAP_SOUTH_EAST = { lat: -34.95, lng: -55.98 };
+// Below this camera scale the district names overlap.
+const MIN_LABEL_SCALE = 1_600_000;
 const WHEEL_PIXELS_PER_ZOOM_LEVEL = 400;
 
 const DISTRICTS = [
-  { name: "Ciudad Vieja", lat: -34.9045, lng: -56.2045 },
+  { name: "Centro", lat: -34.9035, lng: -56.196 },
   { name: "Cordón", lat: -34.9025, lng: -56.178 },
   { name: "Aguada", lat: -34.891, lng: -56.188 },
   { name: "Parque Batlle", lat: -34.895, lng: -56.155 },
@@ -51,7 +53,7 @@ function ProviderMarker({ position }) {
   );
 }
 
-function StreetLayer() {
+function StreetLayer({ hasLabels }) {
   const getOffset = use(ProjectionContext);
   const { left, top } = getOffset(STREET_MAP_NORTH_WEST);
   const southEast = getOffset(STREET_MAP_SOUTH_EAST);
@@ -69,11 +71,12 @@ function StreetLayer() {
           height: southEast.top - top
         }}
       />
-      {DISTRICTS.map((district) => (
-        <Marker key={district.name} position={district}>
-          <Text style={styles.districtName}>{district.name}</Text>
-        </Marker>
-      ))}
+      {hasLabels &&
+        DISTRICTS.map((district) => (
+          <Marker key={district.name} position={district}>
+            <Text style={styles.districtName}>{district.name}</Text>
+          </Marker>
+        ))}
     </>
   );
 }
@@ -146,7 +149,7 @@ function MapView(props) {
     >
       {camera && (
         <ProjectionContext value={getOffset}>
-          <StreetLayer />
+          <StreetLayer hasLabels={camera.scale >= MIN_LABEL_SCALE} />
           {ownPosition && (
             <Marker position={ownPosition}>
               <MarkerIcon kind="ownPosition" />

@@ -12,6 +12,8 @@ import { Row } from "./row";
 import { useBottomInset } from "./use-bottom-inset";
 
 const HEADER_HEIGHT = MIN_TOUCH_SIZE + 2 * spacing.sm;
+// The camera needs this much height to frame a route inside its margins.
+const MIN_MAP_HEIGHT = 80;
 
 /**
  * The scaffold of a screen with a full-screen map. `children` scroll in a bottom panel above the
@@ -58,7 +60,7 @@ export function MapScreen({
         <ScrollView
           alwaysBounceVertical={false}
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.content}
+          contentContainerStyle={[styles.content, footer && styles.contentAboveFooter]}
         >
           {children}
         </ScrollView>
@@ -76,7 +78,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     pointerEvents: "box-none"
   },
-  overlay: { flex: 1, pointerEvents: "box-none" },
+  overlay: { flex: 1, minHeight: MIN_MAP_HEIGHT, pointerEvents: "box-none" },
   panel: {
     flexShrink: 1,
     maxHeight: "74%",
@@ -88,5 +90,6 @@ const styles = StyleSheet.create({
     boxShadow: shadows.panel
   },
   content: { gap: spacing.sm, padding: spacing.md },
-  footer: { gap: spacing.xs, paddingHorizontal: spacing.md, paddingBottom: spacing.md }
+  contentAboveFooter: { paddingBottom: spacing.xs },
+  footer: { gap: spacing.xs, padding: spacing.md, paddingTop: spacing.xs }
 });

@@ -39,6 +39,12 @@ export function Screen({ footer, hasTabBar, scrollable = true, children, ...head
       ) : (
         <View style={styles.list}>{children}</View>
       )}
+      {hasTabBar && (
+        <LinearGradient
+          colors={gradients.scrim}
+          style={[styles.scrim, { height: bottomInset + spacing.md }]}
+        />
+      )}
       {footer && (
         <KeyboardStickyView
           offset={{ opened: bottomInset }}
@@ -78,6 +84,7 @@ function ScreenHeader({ title, subtitle, hasBackButton, onBack, headerAction }) 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.background },
   gradient: { position: "absolute", top: 0, left: 0, right: 0, height: 360 },
+  scrim: { position: "absolute", bottom: 0, left: 0, right: 0, pointerEvents: "none" },
   header: { paddingHorizontal: spacing.md, paddingTop: spacing.sm, paddingBottom: spacing.xs },
   titles: { flex: 1, minHeight: MIN_TOUCH_SIZE, justifyContent: "center" },
   list: { flex: 1 },

@@ -37,7 +37,8 @@ export const tones = {
 
 export const gradients = {
   primary: ["#6D4AE8", "#3560E6", "#0877AC"],
-  screen: ["#131A38", colors.background]
+  screen: ["#131A38", colors.background],
+  scrim: [`${colors.background}00`, colors.background, colors.background]
 };
 
 export const spacing = { xxs: 4, xs: 8, sm: 12, md: 16, lg: 24, xl: 32 };

@@ -17,12 +17,6 @@ const TILE_TIMEOUT_MS = 10_000;
 const MARKER_RENDER_DELAY_MS = 500;
 const MAX_ZOOM = 18;
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
-const EDGE_PADDING = {
-  top: CAMERA_MARGIN,
-  right: CAMERA_MARGIN,
-  bottom: CAMERA_MARGIN,
-  left: CAMERA_MARGIN
-};
 
 function convertToCoordinate({ lat, lng }) {
   return { latitude: lat, longitude: lng };
@@ -93,7 +87,7 @@ function MapView(props) {
   function frameCamera(points) {
     if (points.length > 1) {
       mapRef.current.fitToCoordinates(points.map(convertToCoordinate), {
-        edgePadding: EDGE_PADDING,
+        edgePadding: CAMERA_MARGIN,
         animated
       });
     } else if (animated) {
@@ -113,7 +107,7 @@ function MapView(props) {
         customMapStyle={googleMapStyle}
         userInterfaceStyle="dark"
         initialCamera={createCamera(waypoints[0] ?? center)}
-        // Android throws if the padding is set before the map is ready.
+        // The native map does not exist, and so takes no padding, before it is ready.
         mapPadding={isReady ? { ...padding, left: 0, right: 0 } : undefined}
         paddingAdjustmentBehavior="never"
         maxZoomLevel={MAX_ZOOM}

@@ -21,7 +21,7 @@
  */
 
 /** The space between the framed points and the edges of the visible map. */
-export const CAMERA_MARGIN = 36;
+export const CAMERA_MARGIN = { top: 24, right: 36, bottom: 24, left: 36 };
 
 /** The Web Mercator zoom level at which the camera frames a single point. */
 export const STREET_ZOOM = 15;

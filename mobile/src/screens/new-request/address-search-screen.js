@@ -19,6 +19,8 @@ import { RecentAddresses, SearchResults } from "./address-lists";
 import { useEditedWaypoint } from "./draft";
 import { usePositionAddress } from "./use-position-address";
 
+const MAX_QUERY_LENGTH = 200;
+
 export function AddressSearchScreen() {
   const { t } = useTranslation("newRequest");
   const { waypoint, kind, setAddress } = useEditedWaypoint();
@@ -41,6 +43,7 @@ export function AddressSearchScreen() {
         prefix={<Search color={colors.textMuted} size={iconSizes.md} />}
         value={text}
         onChangeText={setText}
+        maxLength={MAX_QUERY_LENGTH}
         autoFocus
         autoCorrect={false}
         autoComplete="street-address"

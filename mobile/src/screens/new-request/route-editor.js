@@ -13,6 +13,7 @@ import { ScalePressable } from "@/components/scale-pressable";
 import { WaypointIcon } from "@/components/waypoint-icon";
 import { colors, CONTROL_HEIGHT, MIN_TOUCH_SIZE, spacing } from "@/design/tokens";
 import { formatDistance, formatDuration } from "@/i18n/formats";
+import { useCurrentPosition } from "@/location/use-current-position";
 import { useRequestDraftStore } from "@/state/request-draft-store";
 
 import { removeStop, useServiceForm } from "./draft";
@@ -22,10 +23,16 @@ export function RouteEditor({ quote }) {
   const { t } = useTranslation("newRequest");
   const { pickup, stops, dropoff } = useRequestDraftStore();
   const { maxStopCount } = useServiceForm();
+  const { isFetching, isSuccess } = useCurrentPosition();
 
   return (
     <Card style={styles.card}>
-      <WaypointRow kind="pickup" address={pickup} onPress={() => openAddressSearch("pickup")} />
+      <WaypointRow
+        kind="pickup"
+        address={pickup}
+        isLocating={isFetching || isSuccess}
+        onPress={() => openAddressSearch("pickup")}
+      />
       {stops.map((stop, index) => (
         <WaypointRow
           key={index}
@@ -60,10 +67,10 @@ export function RouteEditor({ quote }) {
   );
 }
 
-function WaypointRow({ kind, address, onPress, children }) {
+function WaypointRow({ kind, address, isLocating, onPress, children }) {
   const { t } = useTranslation("newRequest");
   const kindLabel = t(`common:waypoints.${kind}`);
-  const addressLabel = address?.label ?? t("chooseAddress");
+  const addressLabel = address?.label ?? t(isLocating ? "locating" : "chooseAddress");
 
   return (
     <Row style={styles.row}>

@@ -36,6 +36,22 @@ describe("the route", () => {
     expect(await screen.findByLabelText("Pickup: Teatro Solís")).toBeOnTheScreen();
   });
 
+  it("says that it is waiting for the device's position", async () => {
+    const location = { ...createFakeLocation(), getCurrentPosition: () => new Promise(() => {}) };
+
+    await openRouteStep({ adapters: { location } });
+
+    expect(await screen.findByText("Finding your location…")).toBeOnTheScreen();
+  });
+
+  it("names the limit for notes that are too long", async () => {
+    await openRouteStep();
+
+    await enterText("Notes (optional)", "a".repeat(501));
+
+    expect(screen.getByText("Use 500 characters or fewer.")).toBeOnTheScreen();
+  });
+
   it("shows its length and duration", async () => {
     await openRouteStep();
 
