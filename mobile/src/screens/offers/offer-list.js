@@ -1,11 +1,9 @@
 import { FlashList } from "@shopify/flash-list";
-import Radar from "lucide-react-native/icons/radar";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { useOffers, useRejectOffer } from "@/api/offers";
 import { Chip } from "@/components/chip";
-import { EmptyState } from "@/components/empty-state";
 import { ListSeparator } from "@/components/list-separator";
 import { QueryState } from "@/components/query-state";
 import { Row } from "@/components/row";
@@ -15,6 +13,7 @@ import { spacing } from "@/design/tokens";
 import { OfferCard } from "./offer-card";
 import { RequestCard } from "./request-card";
 import { SORT_KEYS, useOfferOrder } from "./use-offer-order";
+import { WaitingState } from "./waiting-state";
 
 export function OfferList({ request, acceptingOfferId, onAccept }) {
   const { t } = useTranslation("offers");
@@ -59,16 +58,7 @@ export function OfferList({ request, acceptingOfferId, onAccept }) {
       )}
       ListHeaderComponent={header}
       ListEmptyComponent={
-        <QueryState query={offersQuery}>
-          {() => (
-            <EmptyState
-              icon={Radar}
-              tone="live"
-              title={t("empty.title")}
-              message={t("empty.message")}
-            />
-          )}
-        </QueryState>
+        <QueryState query={offersQuery}>{() => <WaitingState request={request} />}</QueryState>
       }
       ItemSeparatorComponent={ListSeparator}
       // Otherwise the list scrolls to follow its first card when the order changes.
