@@ -1,4 +1,5 @@
 import { useMutation } from "@tanstack/react-query";
+import { Image } from "expo-image";
 import { useMemo, useState } from "react";
 
 import { useAdapters } from "@/adapters";
@@ -6,9 +7,15 @@ import { createConnectionError, createResponseError } from "@/api/api-error";
 import { getBaseUrl } from "@/api/base-url";
 import { buildAuthHeaders } from "@/api/client";
 import { shouldRetry } from "@/api/query-client";
-import { handleRejectedToken, useAuthStore } from "@/state/auth-store";
+import { handleRejectedToken, subscribeToSignOut, useAuthStore } from "@/state/auth-store";
 
 const UPLOAD_TIMEOUT_MS = 60_000;
+
+// Files are private to a session, and the image cache does not check the token again.
+subscribeToSignOut(() => {
+  Image.clearMemoryCache();
+  Image.clearDiskCache();
+});
 
 /** A mutation that takes `{uri, purpose}` and retries twice. `progress` runs from 0 to 1. */
 export function useUploadFile() {

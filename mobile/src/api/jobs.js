@@ -7,20 +7,19 @@ import { saveJobPin } from "@/state/job-pin-store";
 
 /** @typedef {import("./schema").JobDetail} JobDetail */
 
-const openJobsQuery = {
-  queryKey: queryKeys.openJobs,
-  /** @returns {Promise<import("./schema").JobSummary[]>} */
-  queryFn: async ({ signal }) =>
-    (await api.get("/jobs", { params: { state: "open" }, signal })).items
-};
-
 /**
  * The jobs that are neither completed nor cancelled, in which the user has `role`.
  *
  * @param {"customer" | "provider"} role
  */
 export function useOpenJobs(role) {
-  return useQuery({ ...openJobsQuery, select: (jobs) => jobs.filter((job) => job.role === role) });
+  return useQuery({
+    queryKey: queryKeys.openJobs,
+    /** @returns {Promise<import("./schema").JobSummary[]>} */
+    queryFn: async ({ signal }) =>
+      (await api.get("/jobs", { params: { state: "open" }, signal })).items,
+    select: (jobs) => jobs.filter((job) => job.role === role)
+  });
 }
 
 /** The job that the user is carrying out as a provider, or undefined. There is at most one. */

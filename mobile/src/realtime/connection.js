@@ -9,7 +9,7 @@ import { createEventReplay } from "@/realtime/event-replay";
 import { openSocket } from "@/realtime/socket";
 import { handleRejectedToken } from "@/state/auth-store";
 
-let socket = null;
+let currentSocket = null;
 
 /** Opens the app's one socket and feeds its events to the query cache. Returns a stop function. */
 export function startRealtime(token) {
@@ -25,7 +25,7 @@ export function startRealtime(token) {
     else applyEvent(message);
   }
 
-  socket = openSocket({
+  const socket = openSocket({
     url: `${getBaseUrl().replace(/^http/, "ws")}/ws`,
     token,
     onMessage: handleMessage,
@@ -33,6 +33,7 @@ export function startRealtime(token) {
     onReconnect: () => refreshQueries(queryKeys.nearbyRequests),
     onUnauthorized: () => handleRejectedToken(token)
   });
+  currentSocket = socket;
   const unsubscribeFromFocus = focusManager.subscribe((isForeground) => {
     if (isForeground) socket.reconnectNow();
   });
@@ -41,11 +42,10 @@ export function startRealtime(token) {
     unsubscribeFromFocus();
     replay.stop();
     socket.close();
-    socket = null;
   };
 }
 
 /** Returns false if `message` was not sent because the socket is not connected. */
 export function sendSocketMessage(message) {
-  return socket?.send(message) ?? false;
+  return currentSocket?.send(message) ?? false;
 }

@@ -1,9 +1,13 @@
 import { QueryClientProvider } from "@tanstack/react-query";
 import { act, renderHook, waitFor } from "@testing-library/react-native";
+import { Image } from "expo-image";
 
 import { AdaptersContext } from "@/adapters";
 import { useUploadFile } from "@/api/files";
 import { queryClient } from "@/api/query-client";
+import { signIn, signOut } from "@/state/auth-store";
+import { configureSecureStorage } from "@/state/secure-storage";
+import { createFakeSecureStore } from "@test/fake-adapters";
 
 function startUpload(uploadFile) {
   const { result } = renderHook(useUploadFile, {
@@ -54,4 +58,14 @@ it("reports progress", async () => {
   });
 
   await waitFor(() => expect(upload.current.progress).toBe(0.4));
+});
+
+it("clears downloaded images on sign-out", async () => {
+  const clearDiskCache = jest.spyOn(Image, "clearDiskCache");
+  configureSecureStorage(createFakeSecureStore());
+  await signIn({ token: "token-1", userId: "user-1" });
+
+  await signOut();
+
+  expect(clearDiskCache).toHaveBeenCalledTimes(1);
 });
