@@ -6,5 +6,5 @@ module.exports = {
     setupFile: "<rootDir>/test/setup-fake-server.js"
   }),
   // The first test of a file also compiles the modules that React Native loads lazily.
-  testTimeout: 60_000
+  testTimeout: 120_000
 };

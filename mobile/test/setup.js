@@ -24,7 +24,7 @@ beforeEach(() => {
 });
 
 afterEach(async () => {
-  terminateApp();
+  await terminateApp();
   toast.dismiss();
   jest.useRealTimers();
   jest.clearAllMocks();

@@ -1,4 +1,4 @@
-import { cleanup } from "@testing-library/react-native";
+import { cleanupAsync } from "@testing-library/react-native";
 
 import { queryClient } from "@/api/query-client";
 import { useAuthStore } from "@/state/auth-store";
@@ -9,8 +9,8 @@ import { useRoleStore } from "@/state/role-store";
 const STORES = [useAuthStore, useJobPinStore, useRequestDraftStore, useRoleStore];
 
 /** Discards what a killed process would lose: the rendered tree and all state in memory. */
-export function terminateApp() {
-  cleanup();
+export async function terminateApp() {
+  await cleanupAsync();
   queryClient.clear();
   // Detaches the store from the user's key, so that the reset leaves the stored role intact.
   useRoleStore.persist.setOptions({ name: "role" });

@@ -22,7 +22,7 @@ beforeEach(async () => {
 
 describe("restoreAuth", () => {
   it("restores the session after a restart", async () => {
-    terminateApp();
+    await terminateApp();
 
     await restoreAuth();
 
@@ -31,7 +31,7 @@ describe("restoreAuth", () => {
 
   it("restores the user's role", async () => {
     setRole("provider");
-    terminateApp();
+    await terminateApp();
 
     await restoreAuth();
 
@@ -39,7 +39,7 @@ describe("restoreAuth", () => {
   });
 
   it("restores the session after a read that failed on a locked phone", async () => {
-    terminateApp();
+    await terminateApp();
     jest.spyOn(secureStore, "getItem").mockRejectedValueOnce(new Error("Keychain is locked"));
 
     await restoreAuth();
