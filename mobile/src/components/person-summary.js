@@ -27,14 +27,14 @@ export function PersonSummary({ person, detail, isVerified, trailing }) {
             </View>
           )}
         </Row>
-        <Row wrap gap={0} style={styles.details}>
+        <View style={styles.details}>
           <RatingSummary ratingAvg={person.ratingAvg} ratingCount={person.ratingCount} />
           {Boolean(detail) && (
             <AppText variant="caption" tone="muted">
               {detail}
             </AppText>
           )}
-        </Row>
+        </View>
       </View>
       {trailing}
     </Row>
@@ -44,5 +44,5 @@ export function PersonSummary({ person, detail, isVerified, trailing }) {
 const styles = StyleSheet.create({
   text: { flex: 1 },
   name: { flexShrink: 1 },
-  details: { columnGap: spacing.xs }
+  details: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: spacing.xs }
 });
