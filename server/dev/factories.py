@@ -16,6 +16,7 @@ from trato.models.documents import Document
 from trato.models.files import File
 from trato.models.providers import ProviderProfile
 from trato.models.vehicles import Vehicle
+from trato.services.face_comparisons import queue_face_comparison
 from trato.services.provider_status import refresh_provider_status
 from trato.settings import Region
 
@@ -77,6 +78,7 @@ async def insert_provider(
         if document_type in EXPIRING_DOCUMENT_TYPES:
             document.expires_at = region.get_today() + timedelta(days=365)
         if document_type is DocumentType.MESSAGING_NUMBER:
+            document.phone = user.phone
             document.status = DocumentStatus.APPROVED
         else:
             content = _draw_evidence(user, document_type)
@@ -84,6 +86,7 @@ async def insert_provider(
                 session, storage, user, FilePurpose.DOCUMENT, content
             )
         session.add(document)
+    await queue_face_comparison(session, user.id)
     await refresh_provider_status(session, provider, region)
 
 

@@ -1,6 +1,7 @@
 import re
 from pathlib import Path
 
+from trato.domain.enums import FaceMatch
 from trato.gateways import Gateways
 from trato.gateways.file_storage import FileStorage
 
@@ -21,5 +22,12 @@ class FakeSmsGateway:
         return re.findall(r"\d{6}", self.latest_texts[phone])[0]
 
 
+class FakeFaceMatcher:
+    async def compare_faces(self, _capture_path: Path, _id_path: Path) -> FaceMatch:
+        return FaceMatch.NOT_RUN
+
+
 def build_fake_gateways(sms: FakeSmsGateway, upload_directory: Path) -> Gateways:
-    return Gateways(sms=sms, file_storage=FileStorage(upload_directory))
+    return Gateways(
+        sms=sms, file_storage=FileStorage(upload_directory), face_matcher=FakeFaceMatcher()
+    )

@@ -85,6 +85,17 @@ async def provider(clients):
 
 
 @pytest.fixture
+async def applicant(clients):
+    """A provider without documents or a vehicle."""
+    return await clients.create_offline_provider(document_types=(), has_vehicle=False)
+
+
+@pytest.fixture
+async def reviewer(clients):
+    return await clients.create_reviewer()
+
+
+@pytest.fixture
 def sms(context):
     context.gateways.sms.latest_texts.clear()
     return context.gateways.sms

@@ -56,6 +56,10 @@ class VerificationRequiredError(TratoError):
     status, code = 403, "verification_required"
 
 
+class SelfReviewError(TratoError):
+    status, code = 403, "self_review"
+
+
 class NotFoundError(TratoError):
     status, code = 404, "not_found"
 
@@ -108,6 +112,16 @@ class ActiveJobExistsError(TratoError):
     status, code = 409, "active_job_exists"
 
 
+class OpenJobsExistError(TratoError):
+    status, code = 409, "open_jobs_exist"
+
+
+class AlreadyDecidedError(TratoError):
+    """Details: status."""
+
+    status, code = 409, "already_decided"
+
+
 class AlreadyRatedError(TratoError):
     status, code = 409, "already_rated"
 
@@ -152,6 +166,10 @@ class ScheduleOutOfRangeError(TratoError):
     """Details: maxDays."""
 
     status, code = 422, "schedule_out_of_range"
+
+
+class DocumentExpiredError(TratoError):
+    status, code = 422, "document_expired"
 
 
 class InvalidImageError(TratoError):

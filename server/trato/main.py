@@ -6,6 +6,7 @@ from pydantic import DirectoryPath, PositiveInt
 
 from trato.app import create_app
 from trato.gateways import Gateways
+from trato.gateways.dlib_face_matcher import DlibFaceMatcher
 from trato.gateways.file_storage import FileStorage
 from trato.gateways.sms import KannelSettings, KannelSmsGateway
 from trato.serving import UVICORN_OPTIONS
@@ -25,6 +26,7 @@ def create_production_app() -> FastAPI:
     gateways = Gateways(
         sms=KannelSmsGateway(settings.kannel),
         file_storage=FileStorage(settings.upload_directory),
+        face_matcher=DlibFaceMatcher(),
     )
     return create_app(settings, gateways)
 

@@ -2,16 +2,20 @@
 
 from collections.abc import Awaitable, Callable
 from dataclasses import dataclass
+from functools import partial
 
 import structlog
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
 from apscheduler.triggers.base import BaseTrigger
+from apscheduler.triggers.cron import CronTrigger
 from apscheduler.triggers.interval import IntervalTrigger
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from trato.context import AppContext
 from trato.database import TRANSIENT_DATABASE_ERRORS
 from trato.services.availability import time_out_providers
+from trato.services.documents import expire_documents
+from trato.services.face_comparisons import run_face_comparison
 from trato.services.requests import expire_requests
 
 logger = structlog.get_logger()
@@ -26,11 +30,18 @@ class PeriodicTask:
 
 
 def list_periodic_tasks(context: AppContext) -> list[PeriodicTask]:
-    time_zone = context.settings.region.time_zone
-    every_15_seconds = IntervalTrigger(seconds=15, timezone=time_zone)
+    gateways, region = context.gateways, context.settings.region
+    every_5_seconds = IntervalTrigger(seconds=5, timezone=region.time_zone)
+    every_15_seconds = IntervalTrigger(seconds=15, timezone=region.time_zone)
+    # The run at midnight does the nightly work. The others cover a server that was down then.
+    every_hour = CronTrigger(minute=0, timezone=region.time_zone)
     return [
         PeriodicTask("expire-requests", every_15_seconds, expire_requests),
         PeriodicTask("time-out-providers", every_15_seconds, time_out_providers),
+        PeriodicTask("expire-documents", every_hour, partial(expire_documents, region=region)),
+        PeriodicTask(
+            "compare-faces", every_5_seconds, partial(run_face_comparison, gateways=gateways)
+        ),
     ]
 
 

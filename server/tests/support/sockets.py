@@ -10,20 +10,19 @@ RECEIVE_TIMEOUT_SECONDS = 10
 class SocketClient:
     def __init__(self, connection):
         self.connection = connection
+        self.received_messages = []
 
     async def send_message(self, message):
         await self.connection.send(json.dumps(message))
 
-    async def receive_until(self, message_type):
-        """Return every message up to and including the next one of `message_type`."""
-        messages = []
+    async def receive_message(self, message_type, **data):
+        """Return the next message of `message_type` whose data includes `data`."""
         async with asyncio.timeout(RECEIVE_TIMEOUT_SECONDS):
-            while not messages or messages[-1]["type"] != message_type:
-                messages.append(json.loads(await self.connection.recv()))
-        return messages
-
-    async def receive_message(self, message_type):
-        return (await self.receive_until(message_type))[-1]
+            while True:
+                message = json.loads(await self.connection.recv())
+                self.received_messages.append(message)
+                if message["type"] == message_type and data.items() <= message["data"].items():
+                    return message
 
     async def wait_for_close_code(self):
         await asyncio.wait_for(self.connection.wait_closed(), RECEIVE_TIMEOUT_SECONDS)

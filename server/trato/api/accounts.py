@@ -1,6 +1,6 @@
 from fastapi import APIRouter
 
-from trato.api.dependencies import CurrentUser, Session
+from trato.api.dependencies import CurrentRegion, CurrentUser, Session
 from trato.schemas.accounts import Account, AccountUpdate, EmergencyContactsUpdate
 from trato.services import accounts
 from trato.services.update_account import update_account
@@ -14,8 +14,10 @@ async def get_account(session: Session, user: CurrentUser) -> Account:
 
 
 @router.patch("")
-async def patch_account(body: AccountUpdate, session: Session, user: CurrentUser) -> Account:
-    return await update_account(session, user=user, update=body)
+async def patch_account(
+    body: AccountUpdate, session: Session, user: CurrentUser, region: CurrentRegion
+) -> Account:
+    return await update_account(session, user=user, update=body, region=region)
 
 
 @router.put("/emergency-contacts")

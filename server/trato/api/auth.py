@@ -1,10 +1,9 @@
 from fastapi import APIRouter, Depends
 
 from trato.api.dependencies import (
+    CallerCodeDelivery,
     Context,
     CurrentPrincipal,
-    IpAddress,
-    PreferredLanguage,
     Session,
     limit_concurrent_sms_sends,
 )
@@ -16,19 +15,13 @@ router = APIRouter(prefix="/auth", tags=["auth"])
 
 @router.post("/code", dependencies=[Depends(limit_concurrent_sms_sends)])
 async def send_sign_in_code(
-    body: CodeRequest,
-    session: Session,
-    context: Context,
-    ip_address: IpAddress,
-    language: PreferredLanguage,
+    body: CodeRequest, session: Session, delivery: CallerCodeDelivery, context: Context
 ) -> CodeReceipt:
     return await one_time_codes.send_code(
         session,
         purpose=auth.SIGN_IN_PURPOSE,
         phone=body.phone,
-        ip_address=ip_address,
-        language=language,
-        sms=context.gateways.sms,
+        delivery=delivery,
         settings=context.settings,
     )
 

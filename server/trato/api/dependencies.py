@@ -11,10 +11,12 @@ from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from trato.context import AppContext
-from trato.domain.enums import Language
+from trato.domain.enums import Language, Role
 from trato.errors import ServerBusyError, UnauthenticatedError
 from trato.models.accounts import User
+from trato.services.accounts import require_role
 from trato.services.auth import Principal, authenticate_token
+from trato.services.one_time_codes import CodeDelivery
 from trato.settings import Region
 
 SEMAPHORE_TIMEOUT_SECONDS = 8
@@ -62,6 +64,14 @@ async def get_current_user(principal: CurrentPrincipal) -> User:
 CurrentUser = Annotated[User, Depends(get_current_user)]
 
 
+async def get_reviewer(user: CurrentUser) -> User:
+    require_role(user, Role.REVIEWER)
+    return user
+
+
+Reviewer = Annotated[User, Depends(get_reviewer)]
+
+
 async def get_ip_address(request: Request) -> str:
     return request.client.host if request.client else ""
 
@@ -75,6 +85,15 @@ async def get_language(request: Request) -> Language:
 
 
 PreferredLanguage = Annotated[Language, Depends(get_language)]
+
+
+async def get_code_delivery(
+    context: Context, language: PreferredLanguage, ip_address: IpAddress
+) -> CodeDelivery:
+    return CodeDelivery(context.gateways.sms, language, ip_address)
+
+
+CallerCodeDelivery = Annotated[CodeDelivery, Depends(get_code_delivery)]
 
 
 async def limit_concurrent_uploads(context: Context) -> AsyncIterator[None]:

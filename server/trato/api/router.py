@@ -1,9 +1,10 @@
-from fastapi import APIRouter
+from fastapi import APIRouter, Depends
 
 from trato.api import (
     accounts,
     addresses,
     auth,
+    documents,
     events,
     files,
     jobs,
@@ -12,10 +13,18 @@ from trato.api import (
     quotes,
     requests,
     socket,
+    staff_documents,
+    staff_providers,
     system,
     track_points,
+    vehicles,
 )
+from trato.api.dependencies import get_reviewer
 from trato.schemas.base import ErrorResponse
+
+staff_router = APIRouter(prefix="/staff", tags=["staff"], dependencies=[Depends(get_reviewer)])
+staff_router.include_router(staff_documents.router)
+staff_router.include_router(staff_providers.router)
 
 router = APIRouter(
     responses={"default": {"model": ErrorResponse, "description": "Error"}},
@@ -32,5 +41,8 @@ router.include_router(offers.router)
 router.include_router(jobs.router)
 router.include_router(track_points.router)
 router.include_router(providers.router)
+router.include_router(documents.router)
+router.include_router(vehicles.router)
 router.include_router(events.router)
 router.include_router(socket.router)
+router.include_router(staff_router)

@@ -122,3 +122,20 @@ class TrackingMode(StrEnum):
 class Language(StrEnum):
     ENGLISH = "en"
     SPANISH = "es"
+
+
+class FaceMatch(StrEnum):
+    MATCH = auto()
+    UNCERTAIN = auto()
+    MISMATCH = auto()
+    NO_FACE = auto()
+    NOT_RUN = auto()
+
+
+class StaffActionKind(StrEnum):
+    APPROVE_DOCUMENT = auto()
+    REJECT_DOCUMENT = auto()
+    SUSPEND_PROVIDER = auto()
+    REINSTATE_PROVIDER = auto()
+    GRANT_REVIEWER = auto()
+    REVOKE_REVIEWER = auto()

@@ -1,5 +1,6 @@
 from dataclasses import dataclass
 
+from trato.gateways.face_matcher import FaceMatcher
 from trato.gateways.file_storage import FileStorage
 from trato.gateways.sms import SmsGateway
 
@@ -10,3 +11,4 @@ class Gateways:
 
     sms: SmsGateway
     file_storage: FileStorage
+    face_matcher: FaceMatcher

@@ -10,6 +10,7 @@ from trato.domain.enums import ProviderStatus, Service
 from trato.models.accounts import User
 from trato.models.base import (
     Base,
+    CreationTime,
     UserId,
     build_enum_type,
     build_partial_index,
@@ -33,6 +34,7 @@ class ProviderProfile(Base):
     radius_km: Mapped[int]
     vehicle_id: Mapped[UUID | None] = mapped_column(ForeignKey("vehicles.id"))
     suspended_at: Mapped[datetime | None]
+    created_at: Mapped[CreationTime]
     trip_count: Mapped[int] = mapped_column(default=0)
 
     # The stored result of `evaluate_eligibility`, written by `refresh_provider_status`.

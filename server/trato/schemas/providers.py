@@ -7,6 +7,7 @@ from pydantic import Field, model_validator
 from trato.domain.enums import ProviderStatus, Service
 from trato.schemas.accounts import UserSummary
 from trato.schemas.base import InputModel, OutputModel
+from trato.schemas.documents import ChecklistItem
 from trato.schemas.locations import Latitude, Longitude
 from trato.schemas.vehicles import VehicleDetail
 
@@ -53,3 +54,4 @@ class ProviderDetail(OutputModel):
     last_seen_at: datetime | None
     trip_count: int
     vehicle: VehicleDetail | None
+    checklist: list[ChecklistItem]

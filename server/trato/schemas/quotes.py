@@ -4,11 +4,11 @@ from pydantic import Field, model_validator
 
 from trato.domain.enums import Service
 from trato.domain.pricing import PriceBreakdown
+from trato.domain.vehicles import MAX_WEIGHT_KG
 from trato.schemas.base import InputModel, OutputModel, Price
 from trato.schemas.locations import Coordinates
 
 MAX_STOP_COUNT = 2
-MAX_WEIGHT_KG = 30_000
 WEIGHED_SERVICES = (Service.PARCEL, Service.FREIGHT)
 
 

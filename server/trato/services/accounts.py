@@ -3,7 +3,8 @@ from uuid import UUID
 from sqlalchemy import bindparam, delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from trato.errors import ProfileIncompleteError, UnauthenticatedError
+from trato.domain.enums import Role
+from trato.errors import ProfileIncompleteError, RoleRequiredError, UnauthenticatedError
 from trato.models.accounts import EmergencyContact, User
 from trato.schemas.accounts import Account, EmergencyContactInput
 from trato.services.locking import add_row_lock
@@ -19,6 +20,11 @@ async def lock_own_account(session: AsyncSession, user: User) -> None:
     """Serialize the caller's writes, and reject one that raced with the account's deletion."""
     if (await lock_user(session, user.id)).deleted_at:
         raise UnauthenticatedError(f"user id={user.id} is deleted")
+
+
+def require_role(user: User, role: Role) -> None:
+    if role not in user.roles:
+        raise RoleRequiredError(role)
 
 
 def require_complete_profile(user: User) -> None:

@@ -2,7 +2,7 @@ from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from trato.domain.enums import FilePurpose
+from trato.domain.enums import FilePurpose, Role
 from trato.errors import NotFoundError
 from trato.models.accounts import User
 from trato.models.files import File
@@ -16,4 +16,6 @@ async def get_readable_file(session: AsyncSession, *, user: User, file_id: UUID)
 
 
 def _can_read_file(user: User, file: File) -> bool:
+    if file.purpose is FilePurpose.DOCUMENT and Role.REVIEWER in user.roles:
+        return True
     return file.owner_id == user.id or file.purpose in (FilePurpose.PROFILE, FilePurpose.VEHICLE)

@@ -3,15 +3,15 @@
 from datetime import UTC, datetime
 from uuid import UUID
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import ColumnElement, bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
 from trato.domain.enums import JobAction, JobStatus, Role
 from trato.domain.job_transitions import RATING_WINDOW, list_lifecycle_actions
-from trato.errors import ActionNotAllowedError, NotFoundError, RoleRequiredError
+from trato.errors import ActionNotAllowedError, NotFoundError, OpenJobsExistError, RoleRequiredError
 from trato.models.accounts import User
-from trato.models.jobs import Job
+from trato.models.jobs import JOB_IS_OPEN, Job
 from trato.models.providers import ProviderProfile
 from trato.realtime.transactions import queue_event
 from trato.schemas.events import JobEventData, JobStatusEvent
@@ -41,6 +41,11 @@ async def lock_job_as(session: AsyncSession, job_id: UUID, *, user: User, role: 
     if job.get_role(user.id) is not role:
         raise RoleRequiredError(role)
     return job
+
+
+async def require_no_open_jobs(session: AsyncSession, condition: ColumnElement[bool]) -> None:
+    if job_id := await session.scalar(select(Job.id).where(condition, JOB_IS_OPEN).limit(1)):
+        raise OpenJobsExistError(f"job id={job_id} must be completed or cancelled first")
 
 
 def list_allowed_actions(job: Job, user: User) -> list[JobAction]:

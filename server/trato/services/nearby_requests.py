@@ -10,7 +10,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
 from trato.domain.enums import OfferStatus, RequestStatus, Role
-from trato.errors import NotFoundError, RoleRequiredError
+from trato.errors import NotFoundError
 from trato.models.accounts import User
 from trato.models.jobs import Job
 from trato.models.offers import Offer
@@ -22,6 +22,7 @@ from trato.schemas.offers import OfferSummary
 from trato.schemas.pagination import PageQuery
 from trato.schemas.requests import RequestDetail, RequestPage
 from trato.schemas.socket import RequestClosedEvent, RequestNewEvent
+from trato.services.accounts import require_role
 from trato.services.matching import IS_MATCH, PICKUP_DISTANCE_KM, REQUEST_IS_OPEN
 from trato.services.pagination import decode_cursor, encode_cursor
 from trato.settings import Region
@@ -63,8 +64,7 @@ async def list_nearby_requests(
     session: AsyncSession, *, user: User, query: PageQuery, region: Region
 ) -> RequestPage:
     """Return the open requests that match the caller, nearest pickup first."""
-    if Role.PROVIDER not in user.roles:
-        raise RoleRequiredError(Role.PROVIDER)
+    require_role(user, Role.PROVIDER)
     offset = decode_cursor(query.cursor, _offset_adapter) if query.cursor else 0
     parameters = {"provider_id": user.id, "today": region.get_today()}
     result = await session.execute(

@@ -1,5 +1,6 @@
 """Codes that prove possession of a phone number."""
 
+from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
 
 from sqlalchemy import select
@@ -36,15 +37,17 @@ SMS_TEMPLATES = {
 }
 
 
+@dataclass(frozen=True)
+class CodeDelivery:
+    """How to send a code, and which client asked for it."""
+
+    sms: SmsGateway
+    language: Language
+    ip_address: str
+
+
 async def send_code(
-    session: AsyncSession,
-    *,
-    purpose: str,
-    phone: str,
-    ip_address: str,
-    language: Language,
-    sms: SmsGateway,
-    settings: Settings,
+    session: AsyncSession, *, purpose: str, phone: str, delivery: CodeDelivery, settings: Settings
 ) -> CodeReceipt:
     """Replace the code of (`purpose`, `phone`) and send it. The failure count is kept."""
     prefixes = settings.region.phone_prefixes
@@ -61,13 +64,13 @@ async def send_code(
     phone_digest = calculate_keyed_digest(phone, settings)
     await consume_rate_limit(session, PHONE_LIMIT, phone_digest)
     await consume_rate_limit(session, RESEND_LIMIT, phone_digest)
-    ip_address_digest = calculate_keyed_digest(ip_address, settings)
+    ip_address_digest = calculate_keyed_digest(delivery.ip_address, settings)
     await consume_rate_limit(session, IP_ADDRESS_LIMIT, ip_address_digest)
 
     code = generate_digits(CODE_DIGIT_COUNT)
     record.code_hash = await hash_secret(code, settings)
     record.expires_at = expires_at
-    await sms.send_text(phone, SMS_TEMPLATES[language].format(code=code))
+    await delivery.sms.send_text(phone, SMS_TEMPLATES[delivery.language].format(code=code))
     return CodeReceipt(
         expires_in_seconds=CODE_LIFETIME.seconds, resend_after_seconds=RESEND_LIMIT.window.seconds
     )

@@ -6,12 +6,15 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from trato.domain.eligibility import Eligibility, evaluate_eligibility
 from trato.domain.enums import Role
 from trato.errors import RoleRequiredError
+from trato.models.accounts import User
 from trato.models.documents import Document
 from trato.models.providers import ProviderProfile
 from trato.models.vehicles import Vehicle
 from trato.realtime.transactions import queue_event
 from trato.schemas.events import ProviderEventData, ProviderUpdateEvent
 from trato.schemas.providers import ProviderDetail, ProviderSummary
+from trato.services.accounts import lock_own_account
+from trato.services.checklist import build_checklist
 from trato.services.locking import add_row_lock
 from trato.settings import Region
 
@@ -27,6 +30,11 @@ async def get_provider(
     if provider is None:
         raise RoleRequiredError(Role.PROVIDER)
     return provider
+
+
+async def lock_own_provider(session: AsyncSession, user: User) -> ProviderProfile:
+    await lock_own_account(session, user)
+    return await get_provider(session, user.id, lock=True)
 
 
 async def find_current_vehicle(session: AsyncSession, provider: ProviderProfile) -> Vehicle | None:
@@ -46,25 +54,22 @@ async def list_current_documents(session: AsyncSession, provider_id: UUID) -> li
 async def get_eligibility(
     session: AsyncSession, provider: ProviderProfile, region: Region
 ) -> Eligibility:
-    return evaluate_eligibility(
-        services=provider.services,
-        documents=await list_current_documents(session, provider.user_id),
-        has_vehicle=provider.vehicle_id is not None,
-        is_suspended=provider.suspended_at is not None,
-        today=region.get_today(),
-    )
+    documents = await list_current_documents(session, provider.user_id)
+    return _evaluate_provider(provider, documents, region)
 
 
 async def build_provider_detail(
     session: AsyncSession, provider: ProviderProfile, region: Region
 ) -> ProviderDetail:
-    eligibility = await get_eligibility(session, provider, region)
+    documents = await list_current_documents(session, provider.user_id)
+    eligibility = _evaluate_provider(provider, documents, region)
     return ProviderDetail.from_object(
         provider,
         status=eligibility.status,
         eligible_services=eligibility.services,
         online=provider.online and bool(eligibility.services),
         vehicle=await find_current_vehicle(session, provider),
+        checklist=build_checklist(documents, region.get_today()),
     )
 
 
@@ -75,3 +80,15 @@ def build_provider_summary(provider: ProviderProfile) -> ProviderSummary:
 def queue_provider_update(session: AsyncSession, provider: ProviderProfile) -> None:
     data = ProviderEventData(status=provider.status, online=provider.online)
     queue_event(session, [provider.user_id], ProviderUpdateEvent(data=data))
+
+
+def _evaluate_provider(
+    provider: ProviderProfile, documents: list[Document], region: Region
+) -> Eligibility:
+    return evaluate_eligibility(
+        services=provider.services,
+        documents=documents,
+        has_vehicle=provider.vehicle_id is not None,
+        is_suspended=provider.suspended_at is not None,
+        today=region.get_today(),
+    )
