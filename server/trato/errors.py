@@ -82,6 +82,12 @@ class TooManyOpenRequestsError(TratoError):
     status, code = 409, "too_many_open_requests"
 
 
+class TooManySavedAddressesError(TratoError):
+    """Details: limit."""
+
+    status, code = 409, "too_many_saved_addresses"
+
+
 class OfferClosedError(TratoError):
     status, code = 409, "offer_closed"
 

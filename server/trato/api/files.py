@@ -31,7 +31,9 @@ async def upload_file(
 async def download_file(
     file_id: UUID, session: Session, user: CurrentUser, context: Context
 ) -> FileResponse:
-    file = await file_access.get_readable_file(session, user=user, file_id=file_id)
+    file = await file_access.get_readable_file(
+        session, user=user, file_id=file_id, region=context.settings.region
+    )
     is_document = file.purpose is FilePurpose.DOCUMENT
     return FileResponse(
         context.gateways.file_storage.get_path(file.id),

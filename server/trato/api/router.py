@@ -5,6 +5,7 @@ from trato.api import (
     addresses,
     auth,
     documents,
+    earnings,
     events,
     files,
     jobs,
@@ -12,6 +13,7 @@ from trato.api import (
     providers,
     quotes,
     requests,
+    saved_addresses,
     socket,
     staff_documents,
     staff_providers,
@@ -33,6 +35,7 @@ router = APIRouter(
 router.include_router(system.router)
 router.include_router(auth.router)
 router.include_router(accounts.router)
+router.include_router(saved_addresses.router)
 router.include_router(files.router)
 router.include_router(addresses.router)
 router.include_router(quotes.router)
@@ -43,6 +46,7 @@ router.include_router(track_points.router)
 router.include_router(providers.router)
 router.include_router(documents.router)
 router.include_router(vehicles.router)
+router.include_router(earnings.router)
 router.include_router(events.router)
 router.include_router(socket.router)
 router.include_router(staff_router)

@@ -139,3 +139,9 @@ class StaffActionKind(StrEnum):
     REINSTATE_PROVIDER = auto()
     GRANT_REVIEWER = auto()
     REVOKE_REVIEWER = auto()
+
+
+class SavedAddressKind(StrEnum):
+    HOME = auto()
+    WORK = auto()
+    OTHER = auto()

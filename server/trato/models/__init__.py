@@ -14,6 +14,7 @@ from trato.models import (  # noqa: F401
     rate_limits,
     ratings,
     requests,
+    saved_addresses,
     staff_actions,
     threads,
     track_points,

@@ -39,8 +39,8 @@ class Job(Base):
     __table_args__ = (
         Index(None, "customer_id", "assigned_at", "id"),
         Index(None, "provider_id", "assigned_at", "id"),
+        Index(None, "provider_id", "closed_at"),
         build_partial_index("ix_jobs_open_customer_id", "customer_id", where="closed_at IS NULL"),
-        build_partial_index("ix_jobs_open_provider_id", "provider_id", where="closed_at IS NULL"),
         build_partial_index(
             "uq_jobs_active_provider_id",
             "provider_id",

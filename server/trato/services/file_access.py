@@ -1,21 +1,47 @@
+"""Who may read a file. Its owner always may."""
+
+from datetime import UTC, datetime
 from uuid import UUID
 
+from sqlalchemy import ColumnElement, exists, literal, or_, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from trato.domain.enums import FilePurpose, Role
 from trato.errors import NotFoundError
 from trato.models.accounts import User
 from trato.models.files import File
+from trato.models.jobs import Job
+from trato.models.providers import ProviderProfile
+from trato.models.requests import Request
+from trato.services.matching import IS_READABLE
+from trato.settings import Region
 
 
-async def get_readable_file(session: AsyncSession, *, user: User, file_id: UUID) -> File:
+async def get_readable_file(
+    session: AsyncSession, *, user: User, file_id: UUID, region: Region
+) -> File:
     file = await session.get(File, file_id)
-    if file is None or not _can_read_file(user, file):
-        raise NotFoundError(f"file id={file_id} not found")
-    return file
+    if file and (file.delete_after is None or file.delete_after > datetime.now(UTC)):
+        if file.owner_id == user.id:
+            return file
+        statement = select(_build_access_condition(user, file))
+        if await session.scalar(statement, {"today": region.get_today()}):
+            return file
+    raise NotFoundError(f"file id={file_id} not found")
 
 
-def _can_read_file(user: User, file: File) -> bool:
-    if file.purpose is FilePurpose.DOCUMENT and Role.REVIEWER in user.roles:
-        return True
-    return file.owner_id == user.id or file.purpose in (FilePurpose.PROFILE, FilePurpose.VEHICLE)
+def _build_access_condition(user: User, file: File) -> ColumnElement[bool]:
+    match file.purpose:
+        case FilePurpose.PROFILE | FilePurpose.VEHICLE:
+            return true()
+        case FilePurpose.DOCUMENT:
+            return literal(Role.REVIEWER in user.roles)
+        case FilePurpose.SHIPMENT:
+            return exists().where(
+                Request.photo_file_id == file.id, ProviderProfile.user_id == user.id, IS_READABLE
+            )
+        case FilePurpose.PROOF:
+            is_party = or_(Job.customer_id == user.id, Job.provider_id == user.id)
+            return exists().where(Job.proof_file_id == file.id, is_party)
+        case FilePurpose.CHAT:
+            return literal(False)

@@ -10,10 +10,11 @@ from sqlalchemy import DateTime, Float, and_, any_, bindparam, case, exists, fun
 from sqlalchemy.orm import aliased
 
 from trato.domain.eligibility import RIDE_DOCUMENT_TYPES
-from trato.domain.enums import Service
+from trato.domain.enums import OfferStatus, Service
 from trato.domain.job_transitions import MIN_SCHEDULE_GAP
 from trato.models.documents import DOCUMENT_IS_IN_FORCE, Document
 from trato.models.jobs import JOB_IS_ACTIVE, JOB_IS_OPEN, Job
+from trato.models.offers import OFFER_IS_PENDING, Offer
 from trato.models.providers import ProviderProfile
 from trato.models.requests import REQUEST_HAS_OPEN_STATUS, Request
 from trato.models.vehicles import Vehicle
@@ -68,3 +69,11 @@ IS_ACCEPTABLE = and_(
     IS_ELIGIBLE,
     case((Request.scheduled_at.is_(None), _IS_AVAILABLE), else_=~_HAS_SCHEDULE_CONFLICT),
 )
+
+_HAS_STANDING_OFFER = exists().where(
+    Offer.request_id == Request.id,
+    Offer.provider_id == ProviderProfile.user_id,
+    or_(Offer.status == OfferStatus.ACCEPTED, OFFER_IS_PENDING & REQUEST_IS_OPEN),
+)
+# Whether the provider may read the request's addresses, notes and photo.
+IS_READABLE = or_(REQUEST_IS_OPEN & IS_MATCH, _HAS_STANDING_OFFER)

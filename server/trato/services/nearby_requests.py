@@ -23,7 +23,7 @@ from trato.schemas.pagination import PageQuery
 from trato.schemas.requests import RequestDetail, RequestPage
 from trato.schemas.socket import RequestClosedEvent, RequestNewEvent
 from trato.services.accounts import require_role
-from trato.services.matching import IS_MATCH, PICKUP_DISTANCE_KM, REQUEST_IS_OPEN
+from trato.services.matching import IS_MATCH, IS_READABLE, PICKUP_DISTANCE_KM, REQUEST_IS_OPEN
 from trato.services.pagination import decode_cursor, encode_cursor
 from trato.settings import Region
 
@@ -45,9 +45,7 @@ _SELECT_NEARBY_CARDS = (
     .offset(bindparam("offset"))
     .limit(bindparam("limit"))
 )
-_SELECT_CARD = _SELECT_CARDS.add_columns(REQUEST_IS_OPEN & IS_MATCH).where(
-    Request.id == bindparam("request_id")
-)
+_SELECT_CARD = _SELECT_CARDS.where(Request.id == bindparam("request_id"), IS_READABLE)
 _SELECT_MATCHING_PROVIDERS = (
     select(ProviderProfile.user_id, PICKUP_DISTANCE_KM)
     .join_from(Request, ProviderProfile, true())
@@ -86,17 +84,16 @@ async def get_request_for_provider(
 ) -> RequestDetail:
     """Return a request that matches the caller, or holds their pending or accepted offer."""
     parameters = {"provider_id": user.id, "request_id": request_id, "today": region.get_today()}
-    if row := (await session.execute(_SELECT_CARD, parameters)).first():
-        request, distance_km, is_visible = row
-        offer = (await _get_latest_offers(session, user, [request_id])).get(request_id)
-        card = _personalize_card(_build_card(request), distance_km, offer)
-        if offer and offer.status is OfferStatus.ACCEPTED:
-            card.recipient_name = request.recipient_name
-            card.job_id = await session.scalar(select(Job.id).where(Job.request_id == request_id))
-            return card
-        if is_visible or (offer and offer.effective_status is OfferStatus.PENDING):
-            return card
-    raise NotFoundError(f"request id={request_id} not found")
+    row = (await session.execute(_SELECT_CARD, parameters)).first()
+    if row is None:
+        raise NotFoundError(f"request id={request_id} not found")
+    request, distance_km = row
+    offer = (await _get_latest_offers(session, user, [request_id])).get(request_id)
+    card = _personalize_card(_build_card(request), distance_km, offer)
+    if offer and offer.status is OfferStatus.ACCEPTED:
+        card.recipient_name = request.recipient_name
+        card.job_id = await session.scalar(select(Job.id).where(Job.request_id == request_id))
+    return card
 
 
 async def build_request_messages(
