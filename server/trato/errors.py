@@ -132,6 +132,14 @@ class AlreadyRatedError(TratoError):
     status, code = 409, "already_rated"
 
 
+class ThreadReadOnlyError(TratoError):
+    status, code = 409, "thread_read_only"
+
+
+class LinkClosedError(TratoError):
+    status, code = 410, "link_closed"
+
+
 class TooLargeError(TratoError):
     """Details: maxBytes or maxPixels."""
 

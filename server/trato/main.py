@@ -8,6 +8,7 @@ from trato.app import create_app
 from trato.gateways import Gateways
 from trato.gateways.dlib_face_matcher import DlibFaceMatcher
 from trato.gateways.file_storage import FileStorage
+from trato.gateways.mail import SmtpMailGateway, SmtpSettings
 from trato.gateways.sms import KannelSettings, KannelSmsGateway
 from trato.serving import UVICORN_OPTIONS
 from trato.settings import Settings, load_settings
@@ -19,6 +20,7 @@ class ProductionSettings(Settings):
     worker_count: PositiveInt = 2
     upload_directory: DirectoryPath
     kannel: KannelSettings
+    smtp: SmtpSettings | None = None
 
 
 def create_production_app() -> FastAPI:
@@ -27,6 +29,7 @@ def create_production_app() -> FastAPI:
         sms=KannelSmsGateway(settings.kannel),
         file_storage=FileStorage(settings.upload_directory),
         face_matcher=DlibFaceMatcher(),
+        mail=SmtpMailGateway(settings.smtp) if settings.smtp else None,
     )
     return create_app(settings, gateways)
 

@@ -16,7 +16,9 @@ from trato.database import TRANSIENT_DATABASE_ERRORS
 from trato.services.availability import time_out_providers
 from trato.services.documents import expire_documents
 from trato.services.face_comparisons import run_face_comparison
+from trato.services.files import delete_expired_files
 from trato.services.requests import expire_requests
+from trato.services.safety_mail import mail_safety_event
 
 logger = structlog.get_logger()
 
@@ -35,14 +37,20 @@ def list_periodic_tasks(context: AppContext) -> list[PeriodicTask]:
     every_15_seconds = IntervalTrigger(seconds=15, timezone=region.time_zone)
     # The run at midnight does the nightly work. The others cover a server that was down then.
     every_hour = CronTrigger(minute=0, timezone=region.time_zone)
-    return [
+    delete_files = partial(delete_expired_files, storage=gateways.file_storage)
+    tasks = [
         PeriodicTask("expire-requests", every_15_seconds, expire_requests),
         PeriodicTask("time-out-providers", every_15_seconds, time_out_providers),
         PeriodicTask("expire-documents", every_hour, partial(expire_documents, region=region)),
         PeriodicTask(
             "compare-faces", every_5_seconds, partial(run_face_comparison, gateways=gateways)
         ),
+        PeriodicTask("delete-expired-files", every_hour, delete_files),
     ]
+    if gateways.mail:
+        mail_event = partial(mail_safety_event, mail=gateways.mail, region=region)
+        tasks.append(PeriodicTask("mail-safety-events", every_5_seconds, mail_event))
+    return tasks
 
 
 async def run_periodic_task(context: AppContext, task: PeriodicTask) -> None:

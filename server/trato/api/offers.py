@@ -6,7 +6,8 @@ from fastapi import APIRouter, Query
 from trato.api.dependencies import Context, CurrentRegion, CurrentUser, Session
 from trato.schemas.jobs import JobWithPin
 from trato.schemas.offers import OfferCreate, OfferPage, OfferQuery, OfferSummary
-from trato.services import offers
+from trato.schemas.provider_credentials import ProviderCredentials
+from trato.services import offers, provider_credentials
 from trato.services.accept_offer import accept_offer
 from trato.services.create_offer import create_offer
 
@@ -31,6 +32,15 @@ async def post_offer(
     request_id: UUID, body: OfferCreate, session: Session, user: CurrentUser, region: CurrentRegion
 ) -> OfferSummary:
     return await create_offer(session, user=user, request_id=request_id, draft=body, region=region)
+
+
+@router.get("/offers/{offer_id}/provider")
+async def get_provider_credentials(
+    offer_id: UUID, session: Session, user: CurrentUser, region: CurrentRegion
+) -> ProviderCredentials:
+    return await provider_credentials.get_provider_credentials(
+        session, user=user, offer_id=offer_id, region=region
+    )
 
 
 @router.post("/offers/{offer_id}/accept")

@@ -137,6 +137,8 @@ class StaffActionKind(StrEnum):
     REJECT_DOCUMENT = auto()
     SUSPEND_PROVIDER = auto()
     REINSTATE_PROVIDER = auto()
+    RESOLVE_REPORT = auto()
+    CLOSE_JOB = auto()
     GRANT_REVIEWER = auto()
     REVOKE_REVIEWER = auto()
 
@@ -145,3 +147,29 @@ class SavedAddressKind(StrEnum):
     HOME = auto()
     WORK = auto()
     OTHER = auto()
+
+
+class SafetyEventKind(StrEnum):
+    SHARE = auto()
+    CALL = auto()
+
+
+class ShareKind(StrEnum):
+    """Whose link a share token is."""
+
+    CUSTOMER = auto()
+    PROVIDER = auto()
+    RECIPIENT = auto()
+
+
+class ReportCategory(StrEnum):
+    SAFETY = auto()
+    LOST_ITEM = auto()
+    PRICE_DISPUTE = auto()
+    DAMAGE = auto()
+    OTHER = auto()
+
+
+class ReportStatus(StrEnum):
+    OPEN = auto()
+    RESOLVED = auto()

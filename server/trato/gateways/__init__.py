@@ -2,6 +2,7 @@ from dataclasses import dataclass
 
 from trato.gateways.face_matcher import FaceMatcher
 from trato.gateways.file_storage import FileStorage
+from trato.gateways.mail import MailGateway
 from trato.gateways.sms import SmsGateway
 
 
@@ -12,3 +13,5 @@ class Gateways:
     sms: SmsGateway
     file_storage: FileStorage
     face_matcher: FaceMatcher
+    # None where the operator has set no safety address.
+    mail: MailGateway | None = None

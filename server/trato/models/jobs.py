@@ -40,6 +40,7 @@ class Job(Base):
         Index(None, "customer_id", "assigned_at", "id"),
         Index(None, "provider_id", "assigned_at", "id"),
         Index(None, "provider_id", "closed_at"),
+        build_partial_index("ix_jobs_open", "assigned_at", "id", where="closed_at IS NULL"),
         build_partial_index("ix_jobs_open_customer_id", "customer_id", where="closed_at IS NULL"),
         build_partial_index(
             "uq_jobs_active_provider_id",
@@ -114,6 +115,11 @@ class Job(Base):
     @property
     def party_ids(self) -> tuple[UUID, UUID]:
         return self.customer_id, self.provider_id
+
+    @property
+    def visible_vehicle(self) -> Vehicle | None:
+        """The vehicle, unless its details were erased with the provider's account."""
+        return None if self.provider.user.deleted_at else self.vehicle
 
     @property
     def proof_photo_url(self) -> str | None:

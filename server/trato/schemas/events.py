@@ -38,6 +38,12 @@ class ProviderEventData(InputModel):
     online: bool
 
 
+class ChatMessageData(InputModel):
+    thread_id: UUID
+    message_id: UUID
+    sender_id: UUID
+
+
 class BaseStoredEvent(InputModel):
     id: int = Field(default=0, description="Consecutive per user, assigned at commit.")
     type: str
@@ -74,13 +80,19 @@ class ProviderUpdateEvent(BaseStoredEvent):
     data: ProviderEventData
 
 
+class ChatMessageEvent(BaseStoredEvent):
+    type: Literal["chat.message"] = "chat.message"
+    data: ChatMessageData
+
+
 StoredEvent = Annotated[
     OfferNewEvent
     | OfferUpdateEvent
     | RequestUpdateEvent
     | JobStatusEvent
     | PinLockedEvent
-    | ProviderUpdateEvent,
+    | ProviderUpdateEvent
+    | ChatMessageEvent,
     Field(discriminator="type"),
 ]
 

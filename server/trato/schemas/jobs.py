@@ -63,7 +63,7 @@ class JobSummary(OutputModel):
 class JobDetail(JobSummary):
     customer: UserSummary
     provider: ProviderSummary
-    vehicle: VehicleDetail
+    vehicle: VehicleDetail | None = Field(description="Null once the provider is deleted.")
     allowed_actions: list[JobAction]
     timeline: list[TimelineEntry]
     earliest_activation_at: datetime | None = Field(description="For a scheduled job.")

@@ -11,10 +11,20 @@ from trato.errors import NotFoundError
 from trato.models.accounts import User
 from trato.models.files import File
 from trato.models.jobs import Job
+from trato.models.messages import Message
 from trato.models.providers import ProviderProfile
 from trato.models.requests import Request
+from trato.models.threads import Thread
 from trato.services.matching import IS_READABLE
+from trato.services.reports import JOB_HAS_INCIDENT
 from trato.settings import Region
+
+_MESSAGE_HAS_INCIDENT = exists().where(
+    Thread.id == Message.thread_id,
+    Job.request_id == Thread.request_id,
+    Job.thread_id == Thread.id,
+    JOB_HAS_INCIDENT,
+)
 
 
 async def get_readable_file(
@@ -31,17 +41,24 @@ async def get_readable_file(
 
 
 def _build_access_condition(user: User, file: File) -> ColumnElement[bool]:
+    is_reviewer = literal(Role.REVIEWER in user.roles)
     match file.purpose:
         case FilePurpose.PROFILE | FilePurpose.VEHICLE:
             return true()
         case FilePurpose.DOCUMENT:
-            return literal(Role.REVIEWER in user.roles)
+            return is_reviewer
         case FilePurpose.SHIPMENT:
             return exists().where(
                 Request.photo_file_id == file.id, ProviderProfile.user_id == user.id, IS_READABLE
             )
         case FilePurpose.PROOF:
             is_party = or_(Job.customer_id == user.id, Job.provider_id == user.id)
-            return exists().where(Job.proof_file_id == file.id, is_party)
+            return exists().where(
+                Job.proof_file_id == file.id, is_party | (is_reviewer & JOB_HAS_INCIDENT)
+            )
         case FilePurpose.CHAT:
-            return literal(False)
+            is_recipient = Message.recipient_id == user.id
+            return exists().where(
+                Message.image_file_id == file.id,
+                is_recipient | (is_reviewer & _MESSAGE_HAS_INCIDENT),
+            )

@@ -4,7 +4,7 @@ from datetime import UTC, datetime, timedelta
 from typing import BinaryIO
 from uuid import UUID, uuid4
 
-from sqlalchemy import update
+from sqlalchemy import delete, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from trato.domain.enums import FilePurpose
@@ -15,10 +15,12 @@ from trato.models.base import FILE_URL_PREFIX
 from trato.models.files import File
 from trato.schemas.files import UploadedFile
 from trato.services.images import normalize_image
+from trato.services.locking import add_row_lock
 from trato.services.rate_limits import RateLimit, consume_rate_limit
 
 UPLOAD_LIMIT = RateLimit("uploads_per_user", 100, timedelta(hours=1))
 UNATTACHED_FILE_RETENTION = timedelta(days=7)
+DELETION_BATCH_SIZE = 200
 MAX_IMAGE_SIDE = 2048
 MAX_PROFILE_IMAGE_SIDE = 768
 
@@ -75,3 +77,15 @@ async def release_files(
         .where(File.id.in_([file_id for file_id in file_ids if file_id]))
         .values(delete_after=datetime.now(UTC) + retention)
     )
+
+
+async def delete_expired_files(session: AsyncSession, *, storage: FileStorage) -> int:
+    """Delete one batch of the files that are past `delete_after`, and return its size."""
+    expired_ids = select(File.id).where(File.delete_after <= datetime.now(UTC))
+    batch = add_row_lock(expired_ids.limit(DELETION_BATCH_SIZE), File, skip_locked=True)
+    file_ids = (await session.scalars(batch)).all()
+    await session.execute(delete(File).where(File.id.in_(file_ids)))
+    # Before the commit, so that a crash leaves a row to retry and never an untracked file.
+    for file_id in file_ids:
+        await storage.delete_file(file_id)
+    return len(file_ids)

@@ -49,6 +49,7 @@ async def build_job_detail(session: AsyncSession, job: Job, user: User) -> JobDe
         job,
         role=role,
         provider=build_provider_summary(job.provider),
+        vehicle=job.visible_vehicle,
         allowed_actions=list_allowed_actions(job, user),
         timeline=build_timeline(job),
         provider_position=await find_provider_position(session, job),

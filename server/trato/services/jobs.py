@@ -17,13 +17,17 @@ from trato.realtime.transactions import queue_event
 from trato.schemas.events import JobEventData, JobStatusEvent
 from trato.services.locking import add_row_lock
 
-SELECT_JOBS = select(Job).options(
+JOB_LOAD_OPTIONS = (
     joinedload(Job.request),
     joinedload(Job.customer),
     joinedload(Job.provider).joinedload(ProviderProfile.user),
     joinedload(Job.vehicle),
 )
-_SELECT_JOB = SELECT_JOBS.options(joinedload(Job.ratings)).where(Job.id == bindparam("job_id"))
+_SELECT_JOB = (
+    select(Job)
+    .options(*JOB_LOAD_OPTIONS, joinedload(Job.ratings))
+    .where(Job.id == bindparam("job_id"))
+)
 _LOCK_JOB = add_row_lock(_SELECT_JOB, Job)
 
 

@@ -5,13 +5,27 @@ contains `IS_ELIGIBLE` needs the parameter `today`, the current date in the regi
 """
 
 from datetime import UTC, datetime, timedelta
+from uuid import UUID
 
-from sqlalchemy import DateTime, Float, and_, any_, bindparam, case, exists, func, or_, select
-from sqlalchemy.orm import aliased
+from sqlalchemy import (
+    ColumnElement,
+    DateTime,
+    Float,
+    and_,
+    any_,
+    bindparam,
+    case,
+    exists,
+    func,
+    or_,
+    select,
+)
+from sqlalchemy.orm import InstrumentedAttribute, aliased
 
 from trato.domain.eligibility import RIDE_DOCUMENT_TYPES
 from trato.domain.enums import OfferStatus, Service
 from trato.domain.job_transitions import MIN_SCHEDULE_GAP
+from trato.models.blocks import Block
 from trato.models.documents import DOCUMENT_IS_IN_FORCE, Document
 from trato.models.jobs import JOB_IS_ACTIVE, JOB_IS_OPEN, Job
 from trato.models.offers import OFFER_IS_PENDING, Offer
@@ -51,10 +65,21 @@ _HAS_SCHEDULE_CONFLICT = exists().where(
     < MIN_SCHEDULE_GAP.total_seconds(),
 )
 
+
+def build_unblocked_condition(
+    first_id: InstrumentedAttribute[UUID], second_id: InstrumentedAttribute[UUID]
+) -> ColumnElement[bool]:
+    return and_(
+        ~exists().where(Block.blocker_id == first_id, Block.blocked_id == second_id),
+        ~exists().where(Block.blocker_id == second_id, Block.blocked_id == first_id),
+    )
+
+
 IS_ELIGIBLE = and_(
     ProviderProfile.user_id != Request.customer_id,
     Request.service == any_(ProviderProfile.eligible_services),
     ~HAS_OVERDUE_DOCUMENT,
+    build_unblocked_condition(ProviderProfile.user_id, Request.customer_id),
     or_(Request.weight_kg.is_(None), Request.weight_kg <= _CAPACITY_KG),
 )
 _IS_AVAILABLE = and_(

@@ -102,7 +102,7 @@ async def store_positions(
     """Store the positions that the server needs, and return each reporting user's mode."""
     positions_by_user_id = _group_positions(reports)
     provider_ids = await _update_provider_positions(session, positions_by_user_id)
-    tracked_user_ids = await _extend_job_tracks(session, positions_by_user_id)
+    tracked_user_ids = await extend_job_tracks(session, positions_by_user_id)
     return (
         dict.fromkeys(positions_by_user_id, TrackingMode.NONE)
         | dict.fromkeys(provider_ids, TrackingMode.AVAILABILITY)
@@ -138,9 +138,10 @@ async def _update_provider_positions(
     return user_ids
 
 
-async def _extend_job_tracks(
+async def extend_job_tracks(
     session: AsyncSession, positions: dict[UUID, list[Position]]
 ) -> Sequence[UUID]:
+    """Add each user's positions, oldest first, to their active jobs. Return those users' ids."""
     tracks = (await session.execute(_SELECT_TRACKS, {"user_ids": list(positions)})).all()
     points = [
         {"job_id": track.job_id, "user_id": track.user_id, **dict(position)}
