@@ -5,6 +5,9 @@ export const queryKeys = {
   addressSearch: (params) => ["addresses", "search", params],
   nearestAddress: (params) => ["addresses", "nearest", params],
   recentAddresses: ["addresses", "recent"],
+  savedAddresses: ["addresses", "saved"],
+  blockedUsers: ["blockedUsers"],
+  providerCredentials: (offerId) => ["providerCredentials", offerId],
   quote: (input) => ["quote", input],
 
   live: ["live"],
@@ -14,9 +17,15 @@ export const queryKeys = {
   offers: (requestId) => ["live", "offers", requestId],
   jobLists: ["live", "jobs"],
   openJobs: ["live", "jobs", "open"],
+  jobHistory: (role) => ["live", "jobs", "history", role],
+  earnings: ["live", "jobs", "earnings"],
   job: (jobId) => ["live", "job", jobId],
   provider: ["live", "provider"],
   nearbyRequests: ["live", "nearbyRequests"],
+  threads: ["live", "thread"],
+  thread: (threadId) => ["live", "thread", threadId],
+  messages: (threadId) => ["live", "messages", threadId],
+  unreadCounts: ["live", "unreadCounts"],
 
   trackPoint: (jobId) => ["trackPoint", jobId],
 
