@@ -1,4 +1,4 @@
-import { useMutation, useQuery } from "@tanstack/react-query";
+import { useInfiniteQuery, useMutation, useQuery } from "@tanstack/react-query";
 
 import { api } from "@/api/client";
 import { refreshQueries, replaceQueryData } from "@/api/query-client";
@@ -7,8 +7,11 @@ import { saveJobPin } from "@/state/job-pin-store";
 
 /** @typedef {import("./schema").JobDetail} JobDetail */
 
+const MAX_PAGE_SIZE = 100;
+
 /**
- * The jobs that are neither completed nor cancelled, in which the user has `role`.
+ * The jobs that are neither completed nor cancelled, in which the user has `role`. Active jobs come
+ * first, then upcoming ones by their scheduled time.
  *
  * @param {"customer" | "provider"} role
  */
@@ -17,9 +20,31 @@ export function useOpenJobs(role) {
     queryKey: queryKeys.openJobs,
     /** @returns {Promise<import("./schema").JobSummary[]>} */
     queryFn: async ({ signal }) =>
-      (await api.get("/jobs", { params: { state: "open" }, signal })).items,
-    select: (jobs) => jobs.filter((job) => job.role === role)
+      (await api.get("/jobs", { params: { state: "open", limit: MAX_PAGE_SIZE }, signal })).items,
+    select: (jobs) => jobs.filter((job) => job.role === role).sort(compareUrgency)
   });
+}
+
+function compareUrgency(first, second) {
+  const getDueTime = (job) => (job.isActive ? 0 : Date.parse(job.request.scheduledAt));
+  return getDueTime(first) - getDueTime(second);
+}
+
+/** The closed jobs in which the user had `role`, newest first. `data` joins the loaded pages. */
+export function useJobHistory(role) {
+  return useInfiniteQuery({
+    queryKey: queryKeys.jobHistory(role),
+    /** @returns {Promise<import("./schema").JobPage>} */
+    queryFn: ({ pageParam: cursor, signal }) =>
+      api.get("/jobs", { params: { state: "closed", role, cursor }, signal }),
+    initialPageParam: null,
+    getNextPageParam: (page) => page.nextCursor,
+    select: joinPages
+  });
+}
+
+function joinPages({ pages }) {
+  return pages.flatMap((page) => page.items);
 }
 
 /** The job that the user is carrying out as a provider, or undefined. There is at most one. */
@@ -39,7 +64,7 @@ export function useJob(jobId) {
  * A mutation whose variables are the body of `POST /jobs/{jobId}/{action}`.
  *
  * @param {string} jobId
- * @param {"arrive" | "start" | "pick-up" | "complete" | "cancel" | "regenerate-pin"} action
+ * @param {string} action Screens get "pick-up" and "complete" through `useJobProgress`.
  */
 export function useJobAction(jobId, action) {
   return useMutation({
@@ -49,6 +74,17 @@ export function useJobAction(jobId, action) {
     // A refusal means that the cached job is outdated, or that it counted a PIN attempt.
     onError: (error) => (error.isTransient ? undefined : refreshQueries(queryKeys.job(jobId)))
   });
+}
+
+/**
+ * The mutations of a started job. `completeJob` takes a `JobCompletion`: a `proofPhotoUrl`, or the
+ * `outcome` and `reason` of a failure.
+ */
+export function useJobProgress(jobId) {
+  return {
+    markPickedUp: useJobAction(jobId, "pick-up"),
+    completeJob: useJobAction(jobId, "complete")
+  };
 }
 
 export function useRateJob(jobId) {

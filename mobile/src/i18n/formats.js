@@ -1,3 +1,5 @@
+import "dayjs/locale/es";
+
 import dayjs from "dayjs";
 
 import { i18n } from "./index";
@@ -5,6 +7,7 @@ import { i18n } from "./index";
 const METERS_PER_KM = 1000;
 const MINUTES_PER_HOUR = 60;
 const SECONDS_PER_MINUTE = 60;
+const DAY_OFFSETS = { yesterday: -1, today: 0, tomorrow: 1 };
 
 // Hermes delegates Intl to the operating system, whose number formats differ between versions.
 function formatNumber(value, fractionDigits) {
@@ -57,6 +60,39 @@ export function formatCountdown(totalSeconds) {
 /** Formats the time of day of an ISO 8601 `timestamp` in the phone's time zone. */
 export function formatTime(timestamp) {
   return dayjs(timestamp).format(i18n.t("formats.time"));
+}
+
+/**
+ * Formats an ISO 8601 date, or the day of a timestamp in the phone's time zone.
+ *
+ * @param {string} value
+ * @param {"date" | "day" | "weekday" | "month"} [formatName] "15 Jan 2027", "Fri 15 Jan", "Fri" or
+ *   "January 2027".
+ */
+export function formatDate(value, formatName = "date") {
+  return dayjs(value)
+    .locale(i18n.language)
+    .format(i18n.t(`formats.${formatName}`));
+}
+
+/** Names a day: "Yesterday", "Today", "Tomorrow", "Fri 15 Jan" or, in another year, its date. */
+export function formatDay(value) {
+  const now = dayjs();
+  const dayName = Object.keys(DAY_OFFSETS).find((name) =>
+    now.add(DAY_OFFSETS[name], "day").isSame(value, "day")
+  );
+  if (dayName) return i18n.t(`days.${dayName}`);
+  return formatDate(value, now.isSame(value, "year") ? "day" : "date");
+}
+
+export function formatDateTime(timestamp) {
+  return `${formatDay(timestamp)}, ${formatTime(timestamp)}`;
+}
+
+/** Formats `weightKg` with the decimals that it has, down to one gram. */
+export function formatWeight(weightKg) {
+  const [, fractionPart] = weightKg.toFixed(3).split(".");
+  return `${formatNumber(weightKg, fractionPart.replace(/0+$/, "").length)} kg`;
 }
 
 export function formatRating(ratingAvg) {

@@ -1,13 +1,13 @@
 import CircleX from "lucide-react-native/icons/circle-x";
-import { useTranslation } from "react-i18next";
 
 import { OutcomeScreen } from "@/components/outcome-screen";
 import { PostAgainButton } from "@/components/post-again-button";
+import { useServiceTranslation } from "@/components/use-service-translation";
 
 import { useOtherParty } from "./use-other-party";
 
 export function CancelledJobScreen({ job }) {
-  const { t } = useTranslation("job", { keyPrefix: "cancelled" });
+  const { t } = useServiceTranslation(job.request.service, "job", { keyPrefix: "cancelled" });
   const otherParty = useOtherParty(job);
   const wasCancelledByOtherParty = job.cancelledBy === otherParty.id;
 

@@ -1,4 +1,3 @@
-import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { useJobAction } from "@/api/jobs";
@@ -6,12 +5,13 @@ import { AppText } from "@/components/app-text";
 import { Button } from "@/components/button";
 import { Card } from "@/components/card";
 import { usePinLockMessage } from "@/components/job/use-pin-lock-message";
+import { useServiceTranslation } from "@/components/use-service-translation";
 import { spacing } from "@/design/tokens";
 import { useJobPin } from "@/state/job-pin-store";
 
 /** The PIN that starts the job, or a way to replace it when this device does not hold it. */
 export function PinCard({ job }) {
-  const { t } = useTranslation("job", { keyPrefix: "pin" });
+  const { t } = useServiceTranslation(job.request.service, "job", { keyPrefix: "pin" });
   const pin = useJobPin(job);
   const lockMessage = usePinLockMessage(job);
   const regeneratePin = useJobAction(job.id, "regenerate-pin");

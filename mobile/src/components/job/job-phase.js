@@ -1,0 +1,41 @@
+import CalendarClock from "lucide-react-native/icons/calendar-clock";
+import CircleCheck from "lucide-react-native/icons/circle-check";
+import CircleSlash from "lucide-react-native/icons/circle-slash";
+import CircleX from "lucide-react-native/icons/circle-x";
+import Navigation from "lucide-react-native/icons/navigation";
+import PackageX from "lucide-react-native/icons/package-x";
+
+import { useServiceTranslation } from "@/components/use-service-translation";
+
+const ACTIVE_APPEARANCE = { tone: "live", icon: Navigation };
+const PHASE_APPEARANCES = {
+  scheduled: { tone: "accent", icon: CalendarClock },
+  completed: { tone: "success", icon: CircleCheck },
+  cancelled: { tone: "muted", icon: CircleX },
+  ended_early: { tone: "warning", icon: CircleSlash },
+  undeliverable: { tone: "warning", icon: PackageX }
+};
+
+/** Whether `job` is scheduled and its provider has not set off. */
+export function isJobUpcoming(job) {
+  return job.status === "assigned" && !job.isActive;
+}
+
+export function isJobClosed(job) {
+  return job.status === "completed" || job.status === "cancelled";
+}
+
+/**
+ * Returns the job's status as users see it: "scheduled" for an upcoming job, and the `outcome` of
+ * a failed one, whose `status` is "completed".
+ */
+export function getJobPhase(job) {
+  return isJobUpcoming(job) ? "scheduled" : (job.outcome ?? job.status);
+}
+
+/** Returns the `label`, `tone` and `icon` of the job's phase, which are a StatusPill's props. */
+export function useJobPhase(job) {
+  const { t } = useServiceTranslation(job.request.service, "job");
+  const phase = getJobPhase(job);
+  return { label: t(`phases.${phase}`), ...(PHASE_APPEARANCES[phase] ?? ACTIVE_APPEARANCE) };
+}
