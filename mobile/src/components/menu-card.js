@@ -1,0 +1,14 @@
+import { StyleSheet } from "react-native";
+
+import { spacing } from "@/design/tokens";
+
+import { Card } from "./card";
+
+/** A card whose children are ListRows. */
+export function MenuCard({ children }) {
+  return <Card style={styles.menu}>{children}</Card>;
+}
+
+const styles = StyleSheet.create({
+  menu: { gap: spacing.xxs, paddingVertical: spacing.xs }
+});

@@ -1,0 +1,32 @@
+import { router } from "expo-router";
+import Flag from "lucide-react-native/icons/flag";
+import { useTranslation } from "react-i18next";
+
+import { ListRow } from "@/components/list-row";
+import { MenuCard } from "@/components/menu-card";
+
+import { BlockUserRow } from "./block-user-row";
+
+/**
+ * Lets the user report `job` or block its other party.
+ *
+ * @param {{ job: import("@/api/schema").JobDetail }} props
+ */
+export function JobTrustMenu({ job }) {
+  const { t } = useTranslation("trust");
+  return (
+    <MenuCard>
+      <ListRow
+        icon={Flag}
+        tone="warning"
+        title={t("report.title")}
+        onPress={() => navigateToReport(job)}
+      />
+      <BlockUserRow person={job.role === "customer" ? job.provider : job.customer} />
+    </MenuCard>
+  );
+}
+
+export function navigateToReport(job) {
+  router.navigate(`/jobs/${job.id}/report`);
+}
