@@ -49,7 +49,8 @@ module.exports = {
       {
         cameraPermission: permissionTexts.NSCameraUsageDescription,
         microphonePermission: false,
-        recordAudioAndroid: false
+        recordAudioAndroid: false,
+        barcodeScannerEnabled: false
       }
     ],
     [

@@ -3,6 +3,8 @@ import { createRoot } from "react-dom/client";
 
 import { App } from "@/app";
 
+import { camera } from "./adapters/camera";
+import { DatePicker } from "./adapters/date-picker";
 import { location } from "./adapters/location";
 import { map } from "./adapters/map-view";
 import { secureStore } from "./adapters/secure-store";
@@ -10,7 +12,7 @@ import { uploadFile } from "./adapters/upload-file";
 import { TestLoginPanel } from "./test-login-panel";
 
 /** @type {import("@/adapters").Adapters} */
-const adapters = { map, location, secureStore, uploadFile };
+const adapters = { map, location, secureStore, uploadFile, camera, DatePicker };
 
 registerRootComponent(() => <App adapters={adapters} />);
 createRoot(document.getElementById("test-logins")).render(<TestLoginPanel />);

@@ -34,6 +34,30 @@ import { createContext, use } from "react";
  */
 
 /**
+ * @typedef {object} CameraAdapter The in-app camera, for the face capture and for documents.
+ * @property {() => Promise<PermissionStatus>} getPermission Never prompts.
+ * @property {() => Promise<PermissionStatus>} requestPermission
+ * @property {React.ComponentType<ViewfinderProps>} Viewfinder Needs the permission.
+ *
+ * @typedef {object} ViewfinderProps
+ * @property {React.Ref<{ takePhoto: () => Promise<string> }>} ref
+ *   `takePhoto` resolves to the URI of a local image. Call it only after `onReady`.
+ * @property {"front" | "back"} facing
+ * @property {() => void} onReady
+ * @property {() => void} onError The camera could not start.
+ * @property {import("react-native").ViewStyle} style
+ *
+ * @typedef {object} DatePickerProps The picker is modal, and open while it is mounted.
+ * @property {"date" | "datetime"} mode
+ * @property {string} title
+ * @property {Date} value The initial selection.
+ * @property {Date} [minimumDate] Android applies the bounds to the day, not to the time of day.
+ * @property {Date} [maximumDate]
+ * @property {(date: Date) => void} onConfirm
+ * @property {() => void} onCancel
+ */
+
+/**
  * The modules that a browser or a test cannot run. Each entry point passes its own to `App`.
  *
  * @typedef {object} Adapters
@@ -42,6 +66,8 @@ import { createContext, use } from "react";
  * @property {LocationAdapter} location
  * @property {SecureStoreAdapter} secureStore
  * @property {UploadFileAdapter} uploadFile
+ * @property {CameraAdapter} camera
+ * @property {React.ComponentType<DatePickerProps>} DatePicker
  */
 
 export const AdaptersContext = createContext(null);

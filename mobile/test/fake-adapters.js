@@ -1,3 +1,4 @@
+import { useEffect, useImperativeHandle } from "react";
 import { View } from "react-native";
 
 import { TEATRO_SOLIS } from "./factories";
@@ -9,24 +10,39 @@ export function createFakeAdapters(overrides = {}) {
     location: createFakeLocation(),
     secureStore: createFakeSecureStore(),
     uploadFile: jest.fn(async () => ({ status: 201, body: '{"url": "/files/uploaded"}' })),
+    camera: createFakeCamera(),
+    DatePicker: FakeDatePicker,
     ...overrides
   };
 }
 
-/** `promptResult` is the user's answer to the permission prompt. `moveTo` emits a position. */
-export function createFakeLocation({
+/** `promptResult` is the user's answer to the prompt. `setPermission` is a change in settings. */
+function createFakePermission({
   permission = "granted",
-  promptResult = permission === "denied" ? "denied" : "granted",
-  position = { lat: TEATRO_SOLIS.lat, lng: TEATRO_SOLIS.lng }
+  promptResult = permission === "denied" ? "denied" : "granted"
+}) {
+  let status = permission;
+  return {
+    getPermission: async () => status,
+    async requestPermission() {
+      status = promptResult;
+      return status;
+    },
+    setPermission(newStatus) {
+      status = newStatus;
+    }
+  };
+}
+
+/** `moveTo` emits a position. */
+export function createFakeLocation({
+  position = { lat: TEATRO_SOLIS.lat, lng: TEATRO_SOLIS.lng },
+  ...permissionOptions
 } = {}) {
-  const state = { permission, position };
+  const state = { position };
   const listeners = new Set();
   return {
-    getPermission: async () => state.permission,
-    async requestPermission() {
-      state.permission = promptResult;
-      return promptResult;
-    },
+    ...createFakePermission(permissionOptions),
     getCurrentPosition: async () => state.position,
     async watchPosition(_options, onPosition) {
       listeners.add(onPosition);
@@ -48,6 +64,23 @@ export function createFakeSecureStore() {
     setItem: async (key, value) => void items.set(key, value),
     deleteItem: async (key) => void items.delete(key)
   };
+}
+
+/** Its viewfinder is ready at once, and exposes its props under the test id "viewfinder". */
+export function createFakeCamera({
+  takePhoto = async () => "file:///capture.jpg",
+  ...permissionOptions
+} = {}) {
+  function Viewfinder({ ref, onReady, ...props }) {
+    useImperativeHandle(ref, () => ({ takePhoto }));
+    useEffect(() => void onReady(), [onReady]);
+    return <View {...props} testID="viewfinder" />;
+  }
+  return { ...createFakePermission(permissionOptions), Viewfinder };
+}
+
+function FakeDatePicker(props) {
+  return <View {...props} testID="date-picker" />;
 }
 
 /** Exposes the map's props on an element with the test id "map". */
