@@ -1,4 +1,4 @@
-import { useMutation } from "@tanstack/react-query";
+import { useIsMutating, useMutation } from "@tanstack/react-query";
 import { Image } from "expo-image";
 import { useMemo, useState } from "react";
 
@@ -10,6 +10,7 @@ import { shouldRetry } from "@/api/query-client";
 import { handleRejectedToken, subscribeToSignOut, useAuthStore } from "@/state/auth-store";
 
 const UPLOAD_TIMEOUT_MS = 60_000;
+const UPLOAD_MUTATION_KEY = ["uploadFile"];
 
 // Files are private to a session, and the image cache does not check the token again.
 subscribeToSignOut(() => {
@@ -22,6 +23,7 @@ export function useUploadFile() {
   const { uploadFile } = useAdapters();
   const [progress, setProgress] = useState(0);
   const mutation = useMutation({
+    mutationKey: UPLOAD_MUTATION_KEY,
     mutationFn: ({ uri, purpose }) => {
       setProgress(0);
       return postFile(uploadFile, { uri, purpose, onProgress: setProgress });
@@ -29,6 +31,11 @@ export function useUploadFile() {
     retry: shouldRetry
   });
   return { ...mutation, progress };
+}
+
+/** Whether any `useUploadFile` mutation is pending. */
+export function useIsUploading() {
+  return useIsMutating({ mutationKey: UPLOAD_MUTATION_KEY }) > 0;
 }
 
 /** Returns the authenticated image source for a file's `url`, or null without one. */

@@ -15,7 +15,8 @@ const EMPTY_PROVIDER = {
   online: false,
   positionTimedOut: false,
   tripCount: 0,
-  vehicle: null
+  vehicle: null,
+  checklist: []
 };
 
 export function useProvider({ enabled = true } = {}) {

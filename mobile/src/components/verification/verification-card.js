@@ -1,0 +1,66 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { colors, radii, spacing, tones } from "@/design/tokens";
+
+import { AppText } from "../app-text";
+import { Card } from "../card";
+import { ListRow } from "../list-row";
+import { Row } from "../row";
+import { STAGE_APPEARANCES, STATE_TONES } from "./appearance";
+
+const UNSENT_STATES = ["missing", "blocked"];
+
+/** Shows the stage and progress of a result of `summarizeVerification`, above `children`. */
+export function VerificationCard({ verification: { stage, requiredItems }, children }) {
+  const { t } = useTranslation("onboarding", { keyPrefix: `stages.${stage}` });
+  const { icon, tone } = STAGE_APPEARANCES[stage];
+  const hasProgress = stage !== "notStarted" && stage !== "suspended";
+
+  return (
+    <Card tone={tone}>
+      <ListRow icon={icon} tone={tone} title={t("title")} subtitle={t("message")} />
+      {hasProgress && <ChecklistProgress items={requiredItems} />}
+      {children}
+    </Card>
+  );
+}
+
+/** One segment per item, in the colour of its state. */
+function ChecklistProgress({ items }) {
+  const { t } = useTranslation("onboarding", { keyPrefix: "progress" });
+  const countItems = (...states) => items.filter(({ state }) => states.includes(state)).length;
+  const pendingCount = countItems("pending");
+  const label = t(pendingCount > 0 ? "withPending" : "withoutPending", {
+    doneCount: countItems("approved", "expiring"),
+    totalCount: items.length,
+    pendingCount
+  });
+
+  return (
+    <View
+      accessible
+      accessibilityRole="progressbar"
+      accessibilityLabel={label}
+      style={styles.progress}
+    >
+      <Row gap={spacing.xxs}>
+        {items.map(({ type, state }) => (
+          <View key={type} style={[styles.segment, { backgroundColor: getSegmentColor(state) }]} />
+        ))}
+      </Row>
+      <AppText variant="label" tone="muted">
+        {label}
+      </AppText>
+    </View>
+  );
+}
+
+function getSegmentColor(state) {
+  return UNSENT_STATES.includes(state) ? colors.border : tones[STATE_TONES[state]].color;
+}
+
+const styles = StyleSheet.create({
+  progress: { gap: spacing.xs },
+  segment: { flex: 1, height: 6, borderRadius: radii.full }
+});
