@@ -16,6 +16,7 @@ export function buildConfig(overrides) {
     timeZone: "America/Montevideo",
     averageSpeedKmh: 15,
     emergencyNumber: "911",
+    shareUrlPrefix: "https://trato.test/t/",
     mapCentre: { lat: -34.9058, lng: -56.1913 },
     ...overrides
   };
@@ -75,6 +76,7 @@ export function buildProvider(overrides) {
     positionTimedOut: false,
     tripCount: 132,
     vehicle: buildVehicle(),
+    checklist: [],
     ...overrides
   };
 }
@@ -97,6 +99,10 @@ export function buildRequest(overrides) {
     distanceKm: 5,
     durationMin: 20,
     notes: "",
+    weightKg: null,
+    sizeClass: null,
+    photoUrl: null,
+    recipientName: null,
     referencePrice: 26500,
     minPrice: 15900,
     maxPrice: 53000,
@@ -108,6 +114,22 @@ export function buildRequest(overrides) {
     myOffer: null,
     ...overrides
   };
+}
+
+export function buildShipmentRequest(overrides) {
+  return buildRequest({
+    service: "parcel",
+    sizeClass: "medium",
+    weightKg: 2.5,
+    photoUrl: "/files/shipment-photo",
+    recipientName: "Sofía Rodríguez",
+    ...overrides
+  });
+}
+
+/** @returns {import("@/api/schema").SavedAddressDetail} */
+export function buildSavedAddress(overrides) {
+  return { id: randomUUID(), kind: "home", name: null, ...ELLAURI_350, ...overrides };
 }
 
 /** @returns {import("@/api/schema").OfferDetail} */
@@ -154,6 +176,12 @@ export function buildJob(overrides) {
     cancelledBy: null,
     cancelReason: null,
     myRating: null,
+    earliestActivationAt: null,
+    outcomeReason: null,
+    proofPhotoUrl: null,
+    shareToken: "share-token",
+    recipientToken: null,
+    sharesLocation: overrides?.role === "provider",
     ...overrides
   };
 }

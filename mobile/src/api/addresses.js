@@ -1,6 +1,7 @@
-import { keepPreviousData, useQuery } from "@tanstack/react-query";
+import { keepPreviousData, useMutation, useQuery } from "@tanstack/react-query";
 
 import { api } from "@/api/client";
+import { refreshQueries } from "@/api/query-client";
 import { queryKeys } from "@/api/query-keys";
 import { useDebouncedValue } from "@/api/use-debounced-value";
 
@@ -40,5 +41,29 @@ export function useRecentAddresses() {
     queryKey: queryKeys.recentAddresses,
     /** @returns {Promise<Address[]>} */
     queryFn: async ({ signal }) => (await api.get("/addresses/recent", { signal })).items
+  });
+}
+
+/** Home, then Work, then the others in the order in which they were saved. */
+export function useSavedAddresses() {
+  return useQuery({
+    queryKey: queryKeys.savedAddresses,
+    /** @returns {Promise<import("./schema").SavedAddressDetail[]>} */
+    queryFn: async ({ signal }) => (await api.get("/me/saved-addresses", { signal })).items
+  });
+}
+
+export function useSaveAddress() {
+  return useMutation({
+    /** @param {import("./schema").SavedAddressInput} address An existing `id` is updated. */
+    mutationFn: (address) => api.post("/me/saved-addresses", address),
+    onSuccess: () => refreshQueries(queryKeys.savedAddresses)
+  });
+}
+
+export function useDeleteSavedAddress() {
+  return useMutation({
+    mutationFn: (addressId) => api.delete(`/me/saved-addresses/${addressId}`),
+    onSuccess: () => refreshQueries(queryKeys.savedAddresses)
   });
 }

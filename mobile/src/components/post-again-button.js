@@ -1,19 +1,36 @@
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 
+import { getServerTime } from "@/api/server-clock";
 import { startRequestDraft } from "@/state/request-draft-store";
 
 import { Button } from "./button";
 
 /** Opens New request, prefilled from `request`. */
-export function PostAgainButton({ request }) {
+export function PostAgainButton({ request, variant }) {
   const { t } = useTranslation("job");
 
   function handlePress() {
-    const { service, pickup, dropoff, stops, notes, offeredPrice } = request;
-    startRequestDraft({ service, pickup, dropoff, stops, notes, offeredPrice });
+    startRequestDraft(getDraftFields(request));
     router.replace("/requests/new");
   }
 
-  return <Button label={t("postAgain")} onPress={handlePress} />;
+  return <Button variant={variant} label={t("postAgain")} onPress={handlePress} />;
+}
+
+function getDraftFields(request) {
+  const isStillAhead = Date.parse(request.scheduledAt) > getServerTime();
+  return {
+    service: request.service,
+    pickup: request.pickup,
+    dropoff: request.dropoff,
+    stops: request.stops,
+    notes: request.notes,
+    sizeClass: request.sizeClass,
+    weightKg: request.weightKg,
+    photoUrl: request.photoUrl,
+    recipientName: request.recipientName ?? "",
+    scheduledAt: isStillAhead ? request.scheduledAt : null,
+    offeredPrice: request.offeredPrice
+  };
 }

@@ -8,6 +8,11 @@ const EMPTY_DRAFT = {
   dropoff: null,
   stops: [],
   notes: "",
+  sizeClass: null,
+  weightKg: null,
+  photoUrl: null,
+  recipientName: "",
+  scheduledAt: null,
   offeredPrice: null
 };
 

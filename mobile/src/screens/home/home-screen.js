@@ -16,6 +16,7 @@ import { startRequestDraft } from "@/state/request-draft-store";
 
 import { OpenWorkList } from "./open-work-list";
 import { RecentDestinations } from "./recent-destinations";
+import { ServiceTiles } from "./service-tiles";
 
 export function HomeScreen() {
   const { t } = useTranslation("home");
@@ -37,9 +38,10 @@ export function HomeScreen() {
         {t("greeting", { name: firstName })}
       </AppText>
       <Button icon={Search} label={t("whereTo")} onPress={searchDestination} />
+      <ServiceTiles onSelect={(service) => startRequest({ service })} />
       <OpenWorkList />
       <LocationPermissionBanner message={t("common:pickupNeedsLocation")} />
-      <RecentDestinations onSelect={startRideTo} />
+      <RecentDestinations onSelect={(dropoff) => startRequest({ service: "ride", dropoff })} />
     </MapScreen>
   );
 }
@@ -49,7 +51,7 @@ function searchDestination() {
   router.navigate("/requests/new/address?waypoint=dropoff");
 }
 
-function startRideTo(dropoff) {
-  startRequestDraft({ service: "ride", dropoff });
+function startRequest(fields) {
+  startRequestDraft(fields);
   router.navigate("/requests/new");
 }

@@ -1,6 +1,4 @@
 import { router } from "expo-router";
-import Navigation from "lucide-react-native/icons/navigation";
-import Radar from "lucide-react-native/icons/radar";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
@@ -9,7 +7,9 @@ import { useOpenRequests } from "@/api/requests";
 import { AppText } from "@/components/app-text";
 import { Card } from "@/components/card";
 import { ErrorBanner } from "@/components/error-banner";
+import { getJobPhase } from "@/components/job/job-phase";
 import { ListRow } from "@/components/list-row";
+import { SERVICE_ICONS } from "@/components/services";
 import { useFormats } from "@/components/use-formats";
 import { spacing } from "@/design/tokens";
 
@@ -29,37 +29,46 @@ export function OpenWorkList() {
         <OpenWorkCard
           key={job.id}
           href={`/jobs/${job.id}`}
-          icon={Navigation}
-          status={t(`jobStatus.${job.status}`)}
-          dropoff={job.request.dropoff}
+          request={job.request}
+          status={t(`jobStatus.${getJobPhase(job)}`, { context: job.request.service })}
           price={job.agreedPrice}
+          isScheduled={!job.isActive}
         />
       ))}
       {requests.data?.map((request) => (
         <OpenWorkCard
           key={request.id}
           href={`/requests/${request.id}`}
-          icon={Radar}
+          request={request}
           status={t("offerCount", { count: request.pendingOfferCount })}
-          dropoff={request.dropoff}
           price={request.offeredPrice}
+          isScheduled={request.scheduledAt !== null}
         />
       ))}
     </>
   );
 }
 
-function OpenWorkCard({ href, icon, status, dropoff, price }) {
+function OpenWorkCard({ href, request, status, price, isScheduled }) {
   const { t } = useTranslation("home");
-  const { formatPrice } = useFormats();
+  const { formatDateTime, formatPrice } = useFormats();
+  const tone = isScheduled ? "accent" : "live";
+  const destination = t("destination", { address: request.dropoff.label });
 
   return (
-    <Card tone="live" onPress={() => router.navigate(href)} style={styles.card}>
+    <Card
+      tone={tone}
+      accessibilityHint={t(`common:services.${request.service}`)}
+      onPress={() => router.navigate(href)}
+      style={styles.card}
+    >
       <ListRow
-        icon={icon}
-        tone="live"
+        icon={SERVICE_ICONS[request.service]}
+        tone={tone}
         title={status}
-        subtitle={t("destination", { address: dropoff.label })}
+        subtitle={
+          isScheduled ? `${formatDateTime(request.scheduledAt)}\n${destination}` : destination
+        }
         trailing={<AppText variant="heading">{formatPrice(price)}</AppText>}
       />
     </Card>

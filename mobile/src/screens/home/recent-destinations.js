@@ -3,24 +3,38 @@ import HandCoins from "lucide-react-native/icons/hand-coins";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { useRecentAddresses } from "@/api/addresses";
+import { useSavedAddresses } from "@/api/addresses";
+import {
+  getLocation,
+  SavedAddressRow,
+  useUnsavedRecentAddresses
+} from "@/components/address/saved-address";
 import { ListRow } from "@/components/list-row";
 
 const MAX_ROW_COUNT = 3;
 
-/** The latest destinations, or how Trato works for a user who has none. */
+/** Home, Work and the latest destinations, or how Trato works for a user who has none. */
 export function RecentDestinations({ onSelect }) {
   const { t } = useTranslation("home");
-  const { data: addresses } = useRecentAddresses();
+  const { data: savedAddresses = [] } = useSavedAddresses();
+  const recentAddresses = useUnsavedRecentAddresses();
+  const pinnedAddresses = savedAddresses.filter(({ kind }) => kind !== "other");
 
-  if (!addresses) return null;
-  if (addresses.length === 0) {
+  if (!recentAddresses) return null;
+  if (pinnedAddresses.length + recentAddresses.length === 0) {
     return <ListRow icon={HandCoins} title={t("common:tagline")} subtitle={t("introduction")} />;
   }
 
   return (
     <View>
-      {addresses.slice(0, MAX_ROW_COUNT).map((address, index) => (
+      {pinnedAddresses.map((address) => (
+        <SavedAddressRow
+          key={address.id}
+          address={address}
+          onPress={() => onSelect(getLocation(address))}
+        />
+      ))}
+      {recentAddresses.slice(0, MAX_ROW_COUNT - pinnedAddresses.length).map((address, index) => (
         <ListRow
           key={index}
           icon={Clock}

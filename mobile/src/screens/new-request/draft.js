@@ -3,9 +3,15 @@ import { useLocalSearchParams } from "expo-router";
 import { useQuote } from "@/api/quotes";
 import { updateRequestDraft, useRequestDraftStore } from "@/state/request-draft-store";
 
+const SHIPMENT_FORM = { steps: ["route", "shipment", "price"], maxStopCount: 0 };
+const NOMINAL_WEIGHT_KG = 1;
+
 /** What the form asks for, by service. Each step after "route" is a route of the same name. */
 const SERVICE_FORMS = {
-  ride: { steps: ["route", "price"], maxStopCount: 2 }
+  ride: { steps: ["route", "price"], maxStopCount: 2 },
+  delivery: SHIPMENT_FORM,
+  parcel: { ...SHIPMENT_FORM, hasLoad: true },
+  freight: { ...SHIPMENT_FORM, hasLoad: true, isSchedulable: true }
 };
 
 export function useServiceForm() {
@@ -13,8 +19,27 @@ export function useServiceForm() {
 }
 
 export function useDraftQuote() {
+  const { service, pickup, stops, dropoff, weightKg } = useRequestDraftStore();
+  return useQuote({ service, pickup, stops, dropoff, weightKg });
+}
+
+/** Measures and validates the route before the weight, which a load's quote requires, is known. */
+export function useRouteQuote() {
   const { service, pickup, stops, dropoff } = useRequestDraftStore();
-  return useQuote({ service, pickup, stops, dropoff });
+  const weightKg = useServiceForm().hasLoad ? NOMINAL_WEIGHT_KG : null;
+  return useQuote({ service, pickup, stops, dropoff, weightKg });
+}
+
+export function getShipmentValues() {
+  const { sizeClass, weightKg, photoUrl, recipientName, scheduledAt } =
+    useRequestDraftStore.getState();
+  return { sizeClass, weightKg, photoUrl, recipientName, scheduledAt };
+}
+
+/** A new weight can change the reference price, so it drops the price typed for the old one. */
+export function updateShipment(values) {
+  const hasWeightChanged = values.weightKg !== useRequestDraftStore.getState().weightKg;
+  updateRequestDraft(hasWeightChanged ? { ...values, offeredPrice: null } : values);
 }
 
 /** A new route has a new reference price, so it also drops the price typed for the old one. */

@@ -1,73 +1,29 @@
 import { router } from "expo-router";
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
 
-import { useConfig } from "@/api/config";
-import { AppText } from "@/components/app-text";
-import { Button } from "@/components/button";
-import { MapScreen } from "@/components/map-screen";
-import { useAnnouncement } from "@/components/use-announcement";
-import { WaypointIcon } from "@/components/waypoint-icon";
-import { colors, radii, spacing } from "@/design/tokens";
-import { useCurrentPosition } from "@/location/use-current-position";
+import { MapPicker } from "@/components/address/map-picker";
 import { useRequestDraftStore } from "@/state/request-draft-store";
 
 import { useEditedWaypoint } from "./draft";
-import { usePositionAddress } from "./use-position-address";
 
-/** Picks a waypoint by moving the map under a fixed pin. */
 export function MapPickerScreen() {
   const { t } = useTranslation("newRequest");
-  const { kind, address: savedAddress, setAddress } = useEditedWaypoint();
+  const { kind, address, setAddress } = useEditedWaypoint();
   const pickup = useRequestDraftStore((draft) => draft.pickup);
-  const { data: ownPosition } = useCurrentPosition();
-  const { mapCentre } = useConfig().data;
-  const [initialCenter] = useState(savedAddress ?? pickup ?? ownPosition ?? mapCentre);
-  const [pinPosition, setPinPosition] = useState(initialCenter);
-  const address = usePositionAddress(pinPosition);
-  useAnnouncement(address?.label);
 
-  function confirmAddress() {
-    setAddress(address);
+  function confirmAddress(pinAddress) {
+    setAddress(pinAddress);
     // Where Home opened the search directly, the route step must replace the search, not the map.
     if (router.canGoBack()) router.back();
     router.dismissTo("/requests/new");
   }
 
   return (
-    <MapScreen
-      hasBackButton
-      mapProps={{ center: initialCenter, ownPosition, onCenterChange: setPinPosition }}
-      mapOverlay={
-        <View style={styles.pin}>
-          <WaypointIcon kind={kind} size={30} />
-          <View style={styles.pinStem} />
-        </View>
-      }
-      footer={<Button label={t(`confirm.${kind}`)} loading={!address} onPress={confirmAddress} />}
-    >
-      <View style={styles.text}>
-        <AppText variant="caption" tone="muted">
-          {t("moveMap")}
-        </AppText>
-        {/* One line keeps the panel's height, and so the pin's position, constant. */}
-        <AppText variant="heading" numberOfLines={1} ellipsizeMode="middle">
-          {address?.label ?? t("findingAddress")}
-        </AppText>
-      </View>
-    </MapScreen>
+    <MapPicker
+      kind={kind}
+      initialPosition={address ?? pickup}
+      confirmLabel={t(`confirm.${kind}`)}
+      onConfirm={confirmAddress}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  pin: { height: "50%", alignItems: "center", justifyContent: "flex-end", pointerEvents: "none" },
-  pinStem: {
-    width: 3,
-    height: 20,
-    borderBottomLeftRadius: radii.full,
-    borderBottomRightRadius: radii.full,
-    backgroundColor: colors.text
-  },
-  text: { gap: spacing.xxs }
-});

@@ -1,14 +1,13 @@
 import { Stack } from "expo-router";
 import { useEffect } from "react";
 
+import { usePositionAddress } from "@/components/address/use-position-address";
 import { useCurrentPosition } from "@/location/use-current-position";
 import {
   startRequestDraft,
   updateRequestDraft,
   useRequestDraftStore
 } from "@/state/request-draft-store";
-
-import { usePositionAddress } from "./use-position-address";
 
 /** The steps of the request form. Each is a route, and all of them edit the one request draft. */
 export function NewRequestLayout() {
@@ -24,6 +23,7 @@ export function NewRequestLayout() {
     <Stack screenOptions={{ headerShown: false }}>
       <Stack.Screen name="index" />
       <Stack.Protected guard={hasRoute}>
+        <Stack.Screen name="shipment" />
         <Stack.Screen name="price" />
       </Stack.Protected>
     </Stack>

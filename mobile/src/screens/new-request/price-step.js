@@ -12,8 +12,11 @@ import { ErrorBanner } from "@/components/error-banner";
 import { PriceInput } from "@/components/price-input";
 import { QueryScreen } from "@/components/query-screen";
 import { RouteSummary } from "@/components/route-summary";
+import { Row } from "@/components/row";
 import { Screen } from "@/components/screen";
+import { ShipmentPills } from "@/components/shipment/shipment-pills";
 import { useFormats } from "@/components/use-formats";
+import { spacing } from "@/design/tokens";
 import {
   clearRequestDraft,
   updateRequestDraft,
@@ -44,7 +47,11 @@ function OfferedPriceForm({ quote }) {
   });
   const { field, fieldState } = useController({ control, name: "offeredPrice" });
   const submitForm = handleSubmit(({ offeredPrice }) =>
-    createRequest.mutate({ ...draft, offeredPrice })
+    createRequest.mutate({
+      ...draft,
+      recipientName: draft.recipientName.trim() || null,
+      offeredPrice
+    })
   );
   const rangeMessage = t("common:priceRange", {
     min: formatPrice(minPrice),
@@ -91,6 +98,11 @@ function OfferedPriceForm({ quote }) {
       />
       <Card>
         <RouteSummary pickup={draft.pickup} stops={draft.stops} dropoff={draft.dropoff} />
+        {draft.weightKg !== null && (
+          <Row wrap gap={spacing.xs}>
+            <ShipmentPills request={draft} />
+          </Row>
+        )}
       </Card>
       <PriceBreakdown quote={quote} />
     </Screen>

@@ -22,7 +22,7 @@ import { removeStop, useServiceForm } from "./draft";
 export function RouteEditor({ quote }) {
   const { t } = useTranslation("newRequest");
   const { pickup, stops, dropoff } = useRequestDraftStore();
-  const { maxStopCount } = useServiceForm();
+  const canAddStop = stops.length < useServiceForm().maxStopCount;
   const { isFetching, isSuccess } = useCurrentPosition();
 
   return (
@@ -49,20 +49,22 @@ export function RouteEditor({ quote }) {
         </WaypointRow>
       ))}
       <WaypointRow kind="dropoff" address={dropoff} onPress={() => openAddressSearch("dropoff")} />
-      <Row wrap gap={0} style={styles.footer}>
-        <AppText variant="label" tone="muted">
-          {quote && `${formatDistance(quote.distanceKm)} · ${formatDuration(quote.durationMin)}`}
-        </AppText>
-        {stops.length < maxStopCount && (
-          <Button
-            variant="text"
-            icon={Plus}
-            label={t("addStop")}
-            onPress={() => openAddressSearch(stops.length)}
-            style={styles.addStop}
-          />
-        )}
-      </Row>
+      {(quote || canAddStop) && (
+        <Row wrap gap={0} style={[styles.dividedRow, styles.footer]}>
+          <AppText variant="label" tone="muted">
+            {quote && `${formatDistance(quote.distanceKm)} · ${formatDuration(quote.durationMin)}`}
+          </AppText>
+          {canAddStop && (
+            <Button
+              variant="text"
+              icon={Plus}
+              label={t("addStop")}
+              onPress={() => openAddressSearch(stops.length)}
+              style={styles.addStop}
+            />
+          )}
+        </Row>
+      )}
     </Card>
   );
 }
@@ -73,7 +75,7 @@ function WaypointRow({ kind, address, isLocating, onPress, children }) {
   const addressLabel = address?.label ?? t(isLocating ? "locating" : "chooseAddress");
 
   return (
-    <Row style={styles.row}>
+    <Row style={kind !== "pickup" && styles.dividedRow}>
       <ScalePressable
         accessibilityLabel={`${kindLabel}: ${addressLabel}`}
         onPress={onPress}
@@ -100,7 +102,7 @@ function openAddressSearch(waypoint) {
 
 const styles = StyleSheet.create({
   card: { gap: 0, paddingVertical: 0 },
-  row: { borderBottomWidth: 1, borderColor: colors.border },
+  dividedRow: { borderTopWidth: 1, borderColor: colors.border },
   waypoint: {
     flex: 1,
     minHeight: CONTROL_HEIGHT,

@@ -1,30 +1,32 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 
 import { Button } from "@/components/button";
 import { ErrorBanner } from "@/components/error-banner";
 import { FieldMessage } from "@/components/field-message";
+import { ListRow } from "@/components/list-row";
 import { LocationPermissionBanner } from "@/components/location-permission-banner";
 import { MapScreen } from "@/components/map-screen";
+import { isShipment, SERVICE_ICONS } from "@/components/services";
 import { TextField } from "@/components/text-field";
+import { useServiceTranslation } from "@/components/use-service-translation";
 import { useCurrentPosition } from "@/location/use-current-position";
 import { updateRequestDraft, useRequestDraftStore } from "@/state/request-draft-store";
 
-import { useDraftQuote } from "./draft";
+import { useRouteQuote } from "./draft";
 import { RequestSteps, useOpenNextStep } from "./request-steps";
 import { RouteEditor } from "./route-editor";
 
 const MAX_NOTES_LENGTH = 500;
 
 export function RouteStep() {
-  const { t } = useTranslation("newRequest");
   const draft = useRequestDraftStore();
-  const quoteQuery = useDraftQuote();
+  const { t } = useServiceTranslation(draft.service, "newRequest");
+  const quoteQuery = useRouteQuote();
   const { data: position } = useCurrentPosition();
   const openNextStep = useOpenNextStep("route");
   const [isSubmitted, setIsSubmitted] = useState(false);
 
-  const { pickup, stops, dropoff, notes } = draft;
+  const { service, pickup, stops, dropoff, notes } = draft;
   const missingKind = ["pickup", "dropoff"].find((kind) => !draft[kind]);
   const areNotesTooLong = notes.trim().length > MAX_NOTES_LENGTH;
 
@@ -48,6 +50,13 @@ export function RouteStep() {
         </>
       }
     >
+      {isShipment(draft) && (
+        <ListRow
+          icon={SERVICE_ICONS[service]}
+          title={t(`common:services.${service}`)}
+          subtitle={t(`common:serviceDescriptions.${service}`)}
+        />
+      )}
       <RequestSteps currentStep="route" />
       <RouteEditor quote={quoteQuery.data} />
       <FieldMessage error={isSubmitted && missingKind && t(`required.${missingKind}`)} />

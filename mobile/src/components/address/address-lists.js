@@ -4,16 +4,47 @@ import MapPinOff from "lucide-react-native/icons/map-pin-off";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import { useAddressSearch, useRecentAddresses } from "@/api/addresses";
+import { useAddressSearch, useSavedAddresses } from "@/api/addresses";
 import { AppText } from "@/components/app-text";
 import { EmptyState } from "@/components/empty-state";
 import { ListRow } from "@/components/list-row";
 import { QueryState } from "@/components/query-state";
 import { spacing } from "@/design/tokens";
 
+import {
+  getLocation,
+  getSavedAddressName,
+  SavedAddressRow,
+  useUnsavedRecentAddresses
+} from "./saved-address";
+
+/** The saved addresses whose name or label contains `text`, ignoring case and accents. */
+export function SavedAddresses({ text, onSelect }) {
+  const { t } = useTranslation("newRequest");
+  const { data: savedAddresses = [] } = useSavedAddresses();
+  const addresses = savedAddresses.filter((address) =>
+    normalizeText(`${getSavedAddressName(address)} ${address.label}`).includes(normalizeText(text))
+  );
+  if (addresses.length === 0) return null;
+
+  return (
+    <>
+      <ListTitle title={t("saved")} />
+      {addresses.map((address) => (
+        <SavedAddressRow
+          key={address.id}
+          address={address}
+          trailing={null}
+          onPress={() => onSelect(getLocation(address))}
+        />
+      ))}
+    </>
+  );
+}
+
 export function RecentAddresses({ onSelect }) {
   const { t } = useTranslation("newRequest");
-  const { data: addresses = [] } = useRecentAddresses();
+  const addresses = useUnsavedRecentAddresses() ?? [];
   if (addresses.length === 0) return null;
 
   return <AddressList title={t("recent")} icon={Clock} addresses={addresses} onSelect={onSelect} />;
@@ -43,9 +74,7 @@ export function SearchResults({ text, position, onSelect }) {
 function AddressList({ title, icon, addresses, onSelect }) {
   return (
     <>
-      <AppText accessibilityRole="header" variant="label" tone="muted" style={styles.title}>
-        {title}
-      </AppText>
+      <ListTitle title={title} />
       {addresses.map((address) => (
         <ListRow
           key={`${address.label}:${address.lat},${address.lng}`}
@@ -58,6 +87,22 @@ function AddressList({ title, icon, addresses, onSelect }) {
       ))}
     </>
   );
+}
+
+function ListTitle({ title }) {
+  return (
+    <AppText accessibilityRole="header" variant="label" tone="muted" style={styles.title}>
+      {title}
+    </AppText>
+  );
+}
+
+function normalizeText(text) {
+  return text
+    .trim()
+    .toLowerCase()
+    .normalize("NFD")
+    .replace(/[\u0300-\u036f]/g, "");
 }
 
 const styles = StyleSheet.create({

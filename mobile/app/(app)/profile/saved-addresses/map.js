@@ -1,0 +1,1 @@
+export { SavedAddressMapScreen as default } from "@/screens/saved-addresses/saved-address-map-screen";

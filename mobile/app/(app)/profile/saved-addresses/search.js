@@ -1,0 +1,1 @@
+export { SavedAddressSearchScreen as default } from "@/screens/saved-addresses/saved-address-search-screen";

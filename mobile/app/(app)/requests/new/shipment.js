@@ -1,0 +1,1 @@
+export { ShipmentStep as default } from "@/screens/new-request/shipment-step";

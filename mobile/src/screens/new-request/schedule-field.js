@@ -1,0 +1,68 @@
+import dayjs from "dayjs";
+import CalendarClock from "lucide-react-native/icons/calendar-clock";
+import Zap from "lucide-react-native/icons/zap";
+import { useController } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { AppText } from "@/components/app-text";
+import { Chip } from "@/components/chip";
+import { DateField } from "@/components/date-field";
+import { Row } from "@/components/row";
+import { spacing } from "@/design/tokens";
+
+import { getScheduleRange } from "./shipment-schema";
+
+const DEFAULT_HOUR = 9;
+
+/** The `scheduledAt` field. Its value is null for a pickup as soon as possible. */
+export function ScheduleField({ control }) {
+  const { t } = useTranslation("shipment", { keyPrefix: "schedule" });
+  const { field } = useController({ control, name: "scheduledAt" });
+  const isScheduled = field.value !== null;
+
+  return (
+    <>
+      <View style={styles.field}>
+        <AppText variant="label" tone="muted">
+          {t("question")}
+        </AppText>
+        <Row wrap gap={spacing.xs}>
+          <Chip
+            icon={Zap}
+            label={t("now")}
+            selected={!isScheduled}
+            onPress={() => field.onChange(null)}
+            style={styles.option}
+          />
+          <Chip
+            icon={CalendarClock}
+            label={t("later")}
+            selected={isScheduled}
+            onPress={() => field.onChange(field.value ?? getDefaultTime())}
+            style={styles.option}
+          />
+        </Row>
+      </View>
+      {isScheduled && (
+        <DateField
+          control={control}
+          name="scheduledAt"
+          mode="datetime"
+          label={t("label")}
+          hint={t("hint")}
+          {...getScheduleRange()}
+        />
+      )}
+    </>
+  );
+}
+
+function getDefaultTime() {
+  return dayjs().add(1, "day").hour(DEFAULT_HOUR).startOf("hour").toISOString();
+}
+
+const styles = StyleSheet.create({
+  field: { gap: spacing.xs },
+  option: { flexGrow: 1, minWidth: "45%" }
+});
