@@ -14,6 +14,9 @@ beforeEach(() => {
   fakeApi.reset();
   fakeApi.on("GET /config", buildConfig());
   fakeApi.on("GET /addresses/recent", buildPage());
+  fakeApi.on("GET /me/saved-addresses", buildPage());
+  fakeApi.on("GET /me/blocked-users", buildPage());
+  fakeApi.on("GET /threads/unread", buildPage());
   fakeApi.on("GET /requests", buildPage());
   fakeApi.on("GET /jobs", buildPage());
 });

@@ -3,7 +3,7 @@ import { useMutation, useQuery } from "@tanstack/react-query";
 import { api } from "@/api/client";
 import { refreshQueries, replaceQueryData } from "@/api/query-client";
 import { queryKeys } from "@/api/query-keys";
-import { useAuthStore } from "@/state/auth-store";
+import { signOut, useAuthStore } from "@/state/auth-store";
 
 export function useMe() {
   const isSignedIn = useAuthStore((state) => state.status === "signedIn");
@@ -19,8 +19,16 @@ export function useUpdateMe() {
   return useMutation({
     /** @param {import("./schema").AccountUpdate} changes */
     mutationFn: (changes) => api.patch("/me", changes),
-    onSuccess: (account) => replaceQueryData(queryKeys.me, account)
+    onSuccess: (account) => {
+      // A new name or photo restarts a provider's face review.
+      refreshQueries(queryKeys.provider);
+      return replaceQueryData(queryKeys.me, account);
+    }
   });
+}
+
+export function useDeleteAccount() {
+  return useMutation({ mutationFn: () => api.delete("/me"), onSuccess: signOut });
 }
 
 export function useReplaceEmergencyContacts() {

@@ -29,6 +29,7 @@ export const queryKeys = {
 
   trackPoint: (jobId) => ["trackPoint", jobId],
 
+  cameraPermission: ["device", "cameraPermission"],
   locationPermission: ["device", "locationPermission"],
   currentPosition: ["device", "currentPosition"]
 };

@@ -15,20 +15,29 @@ import { Screen } from "./screen";
  * A screen that passes the values of `form` to `mutation`, and goes back when that succeeds. It
  * asks before a back navigation discards unsaved changes.
  */
-export function EditScreen({ title, form, mutation, children }) {
+export function EditScreen({
+  title,
+  form,
+  mutation,
+  onSubmit = mutation.mutate,
+  submitLabel,
+  successMessage,
+  footerContent,
+  children
+}) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { isDirty } = useFormState({ control: form.control });
   const [blockedAction, setBlockedAction] = useState(null);
-  const submitForm = form.handleSubmit((values) => mutation.mutate(values));
+  const submitForm = form.handleSubmit((values) => onSubmit(values));
 
   usePreventRemove(isDirty && !mutation.isSuccess, ({ data }) => setBlockedAction(data.action));
 
   useEffect(() => {
     if (!mutation.isSuccess) return;
-    toast.success(t("saved"));
+    toast.success(successMessage ?? t("saved"));
     navigateBack();
-  }, [mutation.isSuccess, t]);
+  }, [mutation.isSuccess, successMessage, t]);
 
   return (
     <Screen
@@ -36,8 +45,13 @@ export function EditScreen({ title, form, mutation, children }) {
       hasBackButton
       footer={
         <>
+          {footerContent}
           <ErrorBanner error={mutation.error} />
-          <Button label={t("save")} loading={mutation.isPending} onPress={submitForm} />
+          <Button
+            label={submitLabel ?? t("save")}
+            loading={mutation.isPending}
+            onPress={submitForm}
+          />
         </>
       }
     >

@@ -15,7 +15,7 @@ const ANIMATION = { duration: motion.transitionDurationMs };
  * A modal bottom sheet as tall as its content. A swipe down, a tap on the backdrop and Android's
  * back button call `onClose`. The native Modal keeps screen-reader focus inside it.
  */
-export function Sheet({ visible, onClose, title, children }) {
+export function Sheet({ visible, onClose, title, isContentDraggable = true, children }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
 
@@ -40,6 +40,7 @@ export function Sheet({ visible, onClose, title, children }) {
             <BottomSheet
               accessible={false}
               enablePanDownToClose
+              enableContentPanningGesture={isContentDraggable}
               onClose={onClose}
               topInset={insets.top + spacing.md}
               animationConfigs={ANIMATION}

@@ -1,21 +1,15 @@
 import { Redirect } from "expo-router";
-import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 
 import { useAdapters } from "@/adapters";
 import { useProviderPosition } from "@/api/track-points";
-import { AppText } from "@/components/app-text";
 import { MapScreen } from "@/components/map-screen";
-import { Row } from "@/components/row";
-import { useAnnouncement } from "@/components/use-announcement";
-import { spacing } from "@/design/tokens";
 
 import { AgreedPrice } from "./agreed-price";
 import { CancelJobButton } from "./cancel-job-button";
 import { CancelledJobScreen } from "./cancelled-job-screen";
-import { JobEta } from "./job-eta";
+import { EndJobButtons } from "./end-job-buttons";
 import { hasJobStarted, listDestinations } from "./job-route";
-import { useOtherParty } from "./use-other-party";
+import { JobStatus } from "./job-status";
 
 /**
  * What both parties see of a job: map, status, price and cancellation. `children` hold the rest.
@@ -40,6 +34,7 @@ export function JobScreen({ job, footer, children }) {
       <JobStatus job={job} />
       {children}
       <AgreedPrice job={job} />
+      <EndJobButtons job={job} />
     </MapScreen>
   );
 }
@@ -49,24 +44,3 @@ function LiveProviderMarker({ job }) {
   const position = useProviderPosition(job);
   return position && <ProviderMarker position={position} />;
 }
-
-function JobStatus({ job }) {
-  const { t } = useTranslation("job");
-  const { firstName } = useOtherParty(job);
-  const title = t(`status.${job.role}.${job.status}`, { name: firstName });
-  useAnnouncement(title);
-
-  return (
-    <Row wrap gap={spacing.xs} style={styles.status}>
-      <AppText accessibilityRole="header" variant="heading" style={styles.title}>
-        {title}
-      </AppText>
-      {job.status !== "arrived" && <JobEta job={job} />}
-    </Row>
-  );
-}
-
-const styles = StyleSheet.create({
-  status: { justifyContent: "space-between" },
-  title: { flexShrink: 1 }
-});
