@@ -155,6 +155,7 @@ export function buildJob(overrides) {
   return {
     id: randomUUID(),
     requestId: request.id,
+    offerId: randomUUID(),
     threadId: randomUUID(),
     request,
     role: "customer",
@@ -181,7 +182,7 @@ export function buildJob(overrides) {
     proofPhotoUrl: null,
     shareToken: "share-token",
     recipientToken: null,
-    sharesLocation: overrides?.role === "provider",
+    sharesLocation: false,
     ...overrides
   };
 }

@@ -1,6 +1,7 @@
 import { useInfiniteQuery, useMutation, useQuery } from "@tanstack/react-query";
 
 import { api } from "@/api/client";
+import { buildPagedQueryOptions } from "@/api/paging";
 import { refreshQueries, replaceQueryData } from "@/api/query-client";
 import { queryKeys } from "@/api/query-keys";
 import { saveJobPin } from "@/state/job-pin-store";
@@ -32,19 +33,13 @@ function compareUrgency(first, second) {
 
 /** The closed jobs in which the user had `role`, newest first. `data` joins the loaded pages. */
 export function useJobHistory(role) {
-  return useInfiniteQuery({
-    queryKey: queryKeys.jobHistory(role),
-    /** @returns {Promise<import("./schema").JobPage>} */
-    queryFn: ({ pageParam: cursor, signal }) =>
-      api.get("/jobs", { params: { state: "closed", role, cursor }, signal }),
-    initialPageParam: null,
-    getNextPageParam: (page) => page.nextCursor,
-    select: joinPages
-  });
-}
-
-function joinPages({ pages }) {
-  return pages.flatMap((page) => page.items);
+  return useInfiniteQuery(
+    buildPagedQueryOptions({
+      queryKey: queryKeys.jobHistory(role),
+      url: "/jobs",
+      params: { state: "closed", role }
+    })
+  );
 }
 
 /** The job that the user is carrying out as a provider, or undefined. There is at most one. */

@@ -7,15 +7,18 @@ import { AppText } from "./app-text";
 import { PersonSummary } from "./person-summary";
 import { RouteSummary } from "./route-summary";
 import { Row } from "./row";
+import { SERVICE_ICONS } from "./services";
+import { ShipmentCard } from "./shipment/shipment-card";
+import { SchedulePill, ShipmentPills } from "./shipment/shipment-pills";
 import { StatusPill } from "./status-pill";
 import { useFormats } from "./use-formats";
 
 /**
- * What a provider weighs before offering: customer, price, route and distances.
+ * What a provider weighs before offering: customer, price, route, distances and shipment.
  *
- * @param {{ request: import("@/api/schema").RequestDetail, addressLineCount?: number }} props
+ * @param {{ request: import("@/api/schema").RequestDetail, isCompact?: boolean }} props
  */
-export function RequestOverview({ request, addressLineCount }) {
+export function RequestOverview({ request, isCompact }) {
   const { t } = useTranslation();
   const { formatPrice, formatDistance, formatDuration } = useFormats();
   const tripFacts = [
@@ -30,7 +33,7 @@ export function RequestOverview({ request, addressLineCount }) {
         person={request.customer}
         trailing={<AppText variant="price">{formatPrice(request.offeredPrice)}</AppText>}
       />
-      <RouteSummary {...request} numberOfLines={addressLineCount} />
+      <RouteSummary {...request} numberOfLines={isCompact ? 1 : 2} />
       <Row wrap gap={spacing.xs}>
         {request.pickupDistanceKm !== null && (
           <StatusPill
@@ -41,8 +44,10 @@ export function RequestOverview({ request, addressLineCount }) {
             })}
           />
         )}
-        <StatusPill label={tripFacts.join(" · ")} />
+        <StatusPill icon={SERVICE_ICONS[request.service]} label={tripFacts.join(" · ")} />
+        {isCompact ? <ShipmentPills request={request} /> : <SchedulePill request={request} />}
       </Row>
+      {!isCompact && <ShipmentCard request={request} />}
     </>
   );
 }

@@ -37,12 +37,17 @@ function useCustomerResume({ hasProviderJob }) {
   const hasResumed = useRef(false);
 
   useEffect(() => {
-    if (hasResumed.current || !jobs || !requests) return;
+    if (hasResumed.current || !jobs) return;
+    // An offline start restores the jobs but not the requests, so an active job does not wait.
+    const activeJob = jobs.find((job) => job.isActive);
+    if (!activeJob && !requests) return;
+
     hasResumed.current = true;
     if (hasProviderJob || role !== "customer" || pathname !== "/") return;
 
-    const activeJob = jobs.find((job) => job.isActive);
+    // A scheduled request stays open for days, and would take over every start of the app.
+    const request = requests?.find(({ scheduledAt }) => scheduledAt === null);
     if (activeJob) router.push(`/jobs/${activeJob.id}`);
-    else if (requests.length > 0) router.push(`/requests/${requests[0].id}`);
+    else if (request) router.push(`/requests/${request.id}`);
   }, [jobs, requests, hasProviderJob, role, pathname]);
 }

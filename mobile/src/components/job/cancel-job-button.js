@@ -1,7 +1,4 @@
-import { StyleSheet } from "react-native";
-
 import { useJobAction } from "@/api/jobs";
-import { colors, radii, spacing } from "@/design/tokens";
 
 import { ReasonButton } from "./reason-button";
 
@@ -10,7 +7,6 @@ const REASON_KEYS = {
   provider: ["customerAbsent", "vehicleProblem", "pickupUnreachable"]
 };
 
-/** A button over the map that asks for the required reason, then cancels the job. */
 export function CancelJobButton({ job }) {
   const cancelJob = useJobAction(job.id, "cancel");
   return (
@@ -19,15 +15,6 @@ export function CancelJobButton({ job }) {
       textKey="cancel"
       reasonKeys={REASON_KEYS[job.role]}
       onConfirm={(reason) => cancelJob.mutateAsync({ reason })}
-      style={styles.button}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  button: {
-    paddingHorizontal: spacing.md,
-    borderRadius: radii.full,
-    backgroundColor: colors.floating
-  }
-});

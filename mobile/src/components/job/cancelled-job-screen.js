@@ -1,25 +1,26 @@
 import CircleX from "lucide-react-native/icons/circle-x";
+import { useTranslation } from "react-i18next";
 
+import { Button } from "@/components/button";
 import { OutcomeScreen } from "@/components/outcome-screen";
 import { PostAgainButton } from "@/components/post-again-button";
-import { useServiceTranslation } from "@/components/use-service-translation";
+import { navigateToReport } from "@/components/trust/job-trust-menu";
 
-import { useOtherParty } from "./use-other-party";
+import { useCancellationText } from "./use-cancellation-text";
 
 export function CancelledJobScreen({ job }) {
-  const { t } = useServiceTranslation(job.request.service, "job", { keyPrefix: "cancelled" });
-  const otherParty = useOtherParty(job);
-  const wasCancelledByOtherParty = job.cancelledBy === otherParty.id;
+  const { t } = useTranslation("trust");
+  const { title, message } = useCancellationText(job);
 
   return (
     <OutcomeScreen
       icon={CircleX}
       tone="warning"
-      title={
-        wasCancelledByOtherParty ? t("byOtherParty", { name: otherParty.firstName }) : t("title")
-      }
-      message={job.cancelledBy ? t("reason", { reason: job.cancelReason }) : t("byServer")}
+      title={title}
+      message={message}
       action={job.role === "customer" && <PostAgainButton request={job.request} />}
-    />
+    >
+      <Button variant="text" label={t("report.title")} onPress={() => navigateToReport(job)} />
+    </OutcomeScreen>
   );
 }

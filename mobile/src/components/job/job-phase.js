@@ -25,6 +25,11 @@ export function isJobClosed(job) {
   return job.status === "completed" || job.status === "cancelled";
 }
 
+/** Whether `job` closed without being carried out. */
+export function hasJobFailed(job) {
+  return job.status === "cancelled" || job.outcome !== null;
+}
+
 /**
  * Returns the job's status as users see it: "scheduled" for an upcoming job, and the `outcome` of
  * a failed one, whose `status` is "completed".

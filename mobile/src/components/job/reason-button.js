@@ -30,8 +30,8 @@ export function ReasonButton({ job, textKey, reasonKeys, onConfirm, style }) {
   return (
     <>
       <Button
-        compact
-        variant="secondary"
+        variant="text"
+        tone="muted"
         label={t(`${textKey}.open`)}
         onPress={() => setIsSheetVisible(true)}
         style={style}

@@ -1,29 +1,27 @@
-import { useTranslation } from "react-i18next";
-
 import { Card } from "@/components/card";
+import { isJobUpcoming } from "@/components/job/job-phase";
 import { hasJobStarted } from "@/components/job/job-route";
 import { JobScreen } from "@/components/job/job-screen";
-import { PersonSummary } from "@/components/person-summary";
 import { RouteSummary } from "@/components/route-summary";
+import { isShipment } from "@/components/services";
+import { ProviderLink } from "@/components/trust/provider-link";
 import { VehicleSummary } from "@/components/vehicle-summary";
 
 import { PinCard } from "./pin-card";
+import { TrackingButtons } from "./tracking-buttons";
 
 /** @param {{ job: import("@/api/schema").JobDetail }} props */
 export function ActiveJobScreen({ job }) {
-  const { t } = useTranslation("job");
   const { provider, vehicle, request } = job;
   return (
     <JobScreen job={job}>
-      {hasJobStarted(job) ? <RouteSummary {...request} /> : <PinCard job={job} />}
+      {(hasJobStarted(job) || isJobUpcoming(job)) && <RouteSummary {...request} />}
+      {!hasJobStarted(job) && <PinCard job={job} />}
       <Card>
-        <PersonSummary
-          isVerified
-          person={provider}
-          detail={t("tripCount", { count: provider.tripCount })}
-        />
+        <ProviderLink provider={provider} offerId={job.offerId} />
         <VehicleSummary vehicle={vehicle} />
       </Card>
+      {isShipment(request) && <TrackingButtons job={job} />}
     </JobScreen>
   );
 }

@@ -13,7 +13,7 @@ export function NearbyRequestCard({ request }) {
   const { myOffer } = request;
   return (
     <Card onPress={() => router.navigate(`/nearby/${request.id}`)}>
-      <RequestOverview request={request} addressLineCount={1} />
+      <RequestOverview request={request} isCompact />
       {myOffer?.status === "pending" && (
         <StatusPill
           tone="warning"

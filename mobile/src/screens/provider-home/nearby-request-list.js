@@ -1,4 +1,3 @@
-import { FlashList } from "@shopify/flash-list";
 import { router } from "expo-router";
 import Moon from "lucide-react-native/icons/moon";
 import Navigation from "lucide-react-native/icons/navigation";
@@ -11,42 +10,36 @@ import { useActiveProviderJob } from "@/api/jobs";
 import { useNearbyRequests } from "@/api/provider";
 import { Button } from "@/components/button";
 import { EmptyState } from "@/components/empty-state";
-import { useTabBarInset } from "@/components/floating-tab-bar";
-import { ListSeparator } from "@/components/list-separator";
 import { QueryState } from "@/components/query-state";
-import { useAsyncAction } from "@/components/use-async-action";
+import { TabList } from "@/components/tab-list";
 import { spacing } from "@/design/tokens";
 
 import { AvailabilityCard } from "./availability-card";
 import { NearbyRequestCard } from "./nearby-request-card";
 import { ServiceChips } from "./service-chips";
+import { UpcomingJobs } from "./upcoming-jobs";
 
 /** @param {{ provider: import("@/api/schema").ProviderDetail }} props */
 export function NearbyRequestList({ provider }) {
-  const tabBarInset = useTabBarInset();
   const activeJob = useActiveProviderJob();
   const isAvailable = provider.online && !activeJob;
   const requestsQuery = useNearbyRequests({ enabled: isAvailable });
-  const refresh = useAsyncAction(() => requestsQuery.refetch({ throwOnError: true }));
 
   return (
-    <FlashList
+    <TabList
       data={isAvailable ? requestsQuery.data : []}
-      keyExtractor={(request) => request.id}
       renderItem={({ item }) => <NearbyRequestCard request={item} />}
       ListHeaderComponent={
         <View style={styles.header}>
           <AvailabilityCard provider={provider} />
+          <UpcomingJobs />
           <ServiceChips provider={provider} />
         </View>
       }
       ListEmptyComponent={
         <EmptyList provider={provider} activeJob={activeJob} requestsQuery={requestsQuery} />
       }
-      ItemSeparatorComponent={ListSeparator}
-      refreshing={refresh.isPending}
-      onRefresh={() => isAvailable && refresh.runAction()}
-      contentContainerStyle={{ ...styles.content, paddingBottom: tabBarInset + spacing.md }}
+      onRefresh={() => isAvailable && requestsQuery.refetch({ throwOnError: true })}
     />
   );
 }
@@ -75,6 +68,5 @@ function EmptyList({ provider, activeJob, requestsQuery }) {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: spacing.md, paddingTop: spacing.xs },
   header: { gap: spacing.sm, paddingBottom: spacing.md }
 });

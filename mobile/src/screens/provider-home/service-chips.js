@@ -4,10 +4,9 @@ import { toast } from "sonner-native";
 
 import { useUpdateProvider } from "@/api/provider";
 import { Chip } from "@/components/chip";
+import { SERVICES } from "@/components/services";
 import { useAsyncAction } from "@/components/use-async-action";
 import { spacing } from "@/design/tokens";
-
-const SERVICES = ["ride", "delivery", "parcel", "freight"];
 
 /** Toggles the services that the provider offers. At least one stays selected. */
 export function ServiceChips({ provider }) {

@@ -1,3 +1,4 @@
+import Check from "lucide-react-native/icons/check";
 import Navigation from "lucide-react-native/icons/navigation";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -7,37 +8,70 @@ import { Button } from "@/components/button";
 import { Card } from "@/components/card";
 import { listDestinations } from "@/components/job/job-route";
 import { Row } from "@/components/row";
+import { WaypointIcon } from "@/components/waypoint-icon";
+import { colors, iconSizes, spacing } from "@/design/tokens";
+import { setPassedStopCount, usePassedStopCount } from "@/state/ride-progress-store";
 
 import { openNavigation } from "./open-navigation";
 
-/** The addresses still to be reached, each with a button that opens the maps app. */
+/** The next address, with a button that opens the maps app, between the ones before and after. */
 export function NavigationCard({ job }) {
   const { t } = useTranslation("providerJob");
+  const passedStopCount = usePassedStopCount(job.id);
+  const [destination, ...laterDestinations] = listDestinations(job).slice(passedStopCount);
+
   return (
     <Card>
-      {listDestinations(job).map((destination, index) => (
-        <Row key={index} wrap>
-          <View style={styles.address}>
-            <AppText variant="caption" tone="muted">
-              {t(`common:waypoints.${destination.kind}`)}
-            </AppText>
-            <AppText variant="strong">{destination.label}</AppText>
-          </View>
-          <Button
-            compact
-            variant="secondary"
-            tone="live"
-            icon={Navigation}
-            label={t("navigate")}
-            accessibilityLabel={t("navigateTo", { address: destination.label })}
-            onPress={() => openNavigation(destination)}
-          />
+      {passedStopCount > 0 && <PassedStop job={job} stopNumber={passedStopCount} />}
+      <Row wrap>
+        <View style={styles.address}>
+          <AppText variant="caption" tone="muted">
+            {destination.kind === "stop"
+              ? t("stops.name", { number: passedStopCount + 1 })
+              : t(`common:waypoints.${destination.kind}`)}
+          </AppText>
+          <AppText variant="strong">{destination.label}</AppText>
+        </View>
+        <Button
+          compact
+          variant="secondary"
+          tone="live"
+          icon={Navigation}
+          label={t("navigate")}
+          accessibilityLabel={t("navigateTo", { address: destination.label })}
+          onPress={() => openNavigation(destination)}
+        />
+      </Row>
+      {laterDestinations.map(({ kind, label }, index) => (
+        <Row key={index} gap={spacing.xs}>
+          <WaypointIcon kind={kind} />
+          <AppText variant="caption" tone="muted" numberOfLines={1} style={styles.address}>
+            {t("stops.then", { address: label })}
+          </AppText>
         </Row>
       ))}
     </Card>
   );
 }
 
+function PassedStop({ job, stopNumber }) {
+  const { t } = useTranslation("providerJob", { keyPrefix: "stops" });
+  return (
+    <Row gap={spacing.xs} style={styles.passedStop}>
+      <Check color={colors.success} size={iconSizes.sm} />
+      <AppText variant="caption" tone="muted" numberOfLines={1} style={styles.address}>
+        {job.request.stops[stopNumber - 1].label}
+      </AppText>
+      <Button
+        variant="text"
+        label={t("undo")}
+        onPress={() => setPassedStopCount(job.id, stopNumber - 1)}
+      />
+    </Row>
+  );
+}
+
 const styles = StyleSheet.create({
-  address: { flexGrow: 1, flexShrink: 1, flexBasis: 100 }
+  address: { flexGrow: 1, flexShrink: 1, flexBasis: 100 },
+  passedStop: { marginVertical: -spacing.xs }
 });

@@ -1,21 +1,28 @@
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useJobAction } from "@/api/jobs";
+import { useJobAction, useJobProgress } from "@/api/jobs";
 import { Button } from "@/components/button";
-import { ErrorBanner } from "@/components/error-banner";
-import { AgreedPrice } from "@/components/job/agreed-price";
-import { Sheet } from "@/components/sheet";
+import { isJobUpcoming } from "@/components/job/job-phase";
+import { SetOffButton } from "@/components/job/set-off-button";
+import { setPassedStopCount, usePassedStopCount } from "@/state/ride-progress-store";
 
+import { CompleteButton } from "./complete-button";
 import { PinForm } from "./pin-form";
 
-/** The control for the forward step that the server allows. */
+/** The control for the forward step that the server allows. A ride's stops precede its completion. */
 export function NextAction({ job }) {
-  const { allowedActions } = job;
+  const { allowedActions, request } = job;
+  const passedStopCount = usePassedStopCount(job.id);
+
+  if (isJobUpcoming(job)) return <SetOffButton job={job} />;
   if (allowedActions.includes("arrive")) return <ArriveButton job={job} />;
   if (allowedActions.includes("start")) return <PinForm job={job} />;
-  if (allowedActions.includes("complete")) return <CompleteButton job={job} />;
-  return null;
+  if (allowedActions.includes("pick_up")) return <PickUpButton job={job} />;
+  if (!allowedActions.includes("complete")) return null;
+  if (passedStopCount < request.stops.length) {
+    return <PassStopButton job={job} stopNumber={passedStopCount + 1} />;
+  }
+  return <CompleteButton job={job} />;
 }
 
 function ArriveButton({ job }) {
@@ -24,26 +31,18 @@ function ArriveButton({ job }) {
   return <Button label={t("arrive")} onPress={() => markArrived.mutateAsync()} />;
 }
 
-/** Asks first, because completion is final and stops the live position. */
-function CompleteButton({ job }) {
-  const { t } = useTranslation("providerJob", { keyPrefix: "complete" });
-  const completeJob = useJobAction(job.id, "complete");
-  const [isSheetVisible, setIsSheetVisible] = useState(false);
-  const closeSheet = () => setIsSheetVisible(false);
+function PickUpButton({ job }) {
+  const { t } = useTranslation("providerJob");
+  const { markPickedUp } = useJobProgress(job.id);
+  return <Button label={t("pickUp")} onPress={() => markPickedUp.mutateAsync()} />;
+}
 
+function PassStopButton({ job, stopNumber }) {
+  const { t } = useTranslation("providerJob");
   return (
-    <>
-      <Button label={t("open")} onPress={() => setIsSheetVisible(true)} />
-      <Sheet visible={isSheetVisible} onClose={closeSheet} title={t("title")}>
-        <AgreedPrice job={job} />
-        <ErrorBanner error={completeJob.error} />
-        <Button
-          label={t("confirm")}
-          loading={completeJob.isPending}
-          onPress={() => completeJob.mutate()}
-        />
-        <Button variant="secondary" label={t("keep")} onPress={closeSheet} />
-      </Sheet>
-    </>
+    <Button
+      label={t("stops.done", { number: stopNumber })}
+      onPress={() => setPassedStopCount(job.id, stopNumber)}
+    />
   );
 }

@@ -1,18 +1,18 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 
 import { useJobAction } from "@/api/jobs";
 import { AppText } from "@/components/app-text";
 import { Button } from "@/components/button";
 import { CodeInput } from "@/components/code-input";
 import { usePinLockMessage } from "@/components/job/use-pin-lock-message";
+import { useServiceTranslation } from "@/components/use-service-translation";
 import { getErrorMessage } from "@/i18n/error-messages";
 
 const PIN_LENGTH = 4;
 
 /** Submits on the last digit. The button repeats an attempt that did not reach the server. */
 export function PinForm({ job }) {
-  const { t } = useTranslation("providerJob", { keyPrefix: "pin" });
+  const { t } = useServiceTranslation(job.request.service, "providerJob", { keyPrefix: "pin" });
   const startJob = useJobAction(job.id, "start");
   const lockMessage = usePinLockMessage(job);
   const [pin, setPin] = useState("");

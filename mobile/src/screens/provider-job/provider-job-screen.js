@@ -1,10 +1,16 @@
 import { useKeepAwake } from "expo-keep-awake";
 import { useTranslation } from "react-i18next";
 
+import { isJobUpcoming } from "@/components/job/job-phase";
+import { hasJobStarted } from "@/components/job/job-route";
 import { JobScreen } from "@/components/job/job-screen";
+import { TimelineButton } from "@/components/job/timeline-button";
 import { LocationPermissionBanner } from "@/components/location-permission-banner";
 import { PersonSummary } from "@/components/person-summary";
 import { RequestNotes } from "@/components/request-notes";
+import { RouteSummary } from "@/components/route-summary";
+import { isShipment } from "@/components/services";
+import { ShipmentCard } from "@/components/shipment/shipment-card";
 
 import { NavigationCard } from "./navigation-card";
 import { NextAction } from "./next-action";
@@ -12,15 +18,19 @@ import { NextAction } from "./next-action";
 /** @param {{ job: import("@/api/schema").JobDetail }} props */
 export function ProviderJobScreen({ job }) {
   const { t } = useTranslation("providerJob");
+  const { request } = job;
   // Deactivation rejects when Android has already destroyed the activity.
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
   return (
     <JobScreen job={job} footer={<NextAction job={job} />}>
       <LocationPermissionBanner message={t("locationNeeded")} />
-      {job.status !== "arrived" && <NavigationCard job={job} />}
+      {isJobUpcoming(job) && <RouteSummary {...request} />}
+      {job.isActive && job.status !== "arrived" && <NavigationCard job={job} />}
+      <ShipmentCard request={request} />
       <PersonSummary person={job.customer} />
-      <RequestNotes notes={job.request.notes} />
+      <RequestNotes notes={request.notes} />
+      {isShipment(request) && hasJobStarted(job) && <TimelineButton job={job} />}
     </JobScreen>
   );
 }

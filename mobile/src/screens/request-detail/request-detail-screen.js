@@ -3,11 +3,14 @@ import TimerOff from "lucide-react-native/icons/timer-off";
 import { useTranslation } from "react-i18next";
 
 import { useRequest } from "@/api/requests";
+import { navigateBack } from "@/components/back-button";
+import { ChatButton } from "@/components/chat-button";
 import { MapScreen } from "@/components/map-screen";
 import { OutcomeScreen } from "@/components/outcome-screen";
 import { QueryScreen } from "@/components/query-screen";
 import { RequestNotes } from "@/components/request-notes";
 import { RequestOverview } from "@/components/request-overview";
+import { BlockUserRow } from "@/components/trust/block-user-row";
 import { useCurrentPosition } from "@/location/use-current-position";
 
 import { OfferActions } from "./offer-actions";
@@ -25,16 +28,21 @@ export function RequestDetailScreen({ requestId }) {
 
 function OpenRequest({ request }) {
   const { data: ownPosition } = useCurrentPosition();
-  const { pickup, stops, dropoff } = request;
+  const { pickup, stops, dropoff, customer, myOffer } = request;
   const fitPoints = [ownPosition, pickup, ...stops, dropoff].filter(Boolean);
 
   return (
     <MapScreen
       hasBackButton
+      headerAction={
+        myOffer && (
+          <ChatButton floating threadId={myOffer.threadId} name={customer.name.split(" ")[0]} />
+        )
+      }
       mapProps={{ pickup, stops, dropoff, ownPosition, fitPoints }}
       footer={
         hasPendingOffer(request) ? (
-          <PendingOffer offer={request.myOffer} />
+          <PendingOffer offer={myOffer} />
         ) : (
           <OfferActions request={request} />
         )
@@ -42,6 +50,7 @@ function OpenRequest({ request }) {
     >
       <RequestOverview request={request} />
       <RequestNotes notes={request.notes} />
+      <BlockUserRow person={customer} onBlocked={navigateBack} />
     </MapScreen>
   );
 }

@@ -6,7 +6,7 @@ import { useSavedAddresses } from "@/api/addresses";
 import { SavedAddressRow } from "@/components/address/saved-address";
 import { AppText } from "@/components/app-text";
 import { Button } from "@/components/button";
-import { Card } from "@/components/card";
+import { MenuCard } from "@/components/menu-card";
 import { QueryState } from "@/components/query-state";
 import { Screen } from "@/components/screen";
 
@@ -38,7 +38,7 @@ function AddressCard({ addresses }) {
   const otherAddresses = addresses.filter(({ kind }) => kind === "other");
 
   return (
-    <Card>
+    <MenuCard>
       {[...presetAddresses, ...otherAddresses].map((address) =>
         address.id ? (
           <EditableAddressRow
@@ -56,7 +56,7 @@ function AddressCard({ addresses }) {
           />
         )
       )}
-    </Card>
+    </MenuCard>
   );
 }
 

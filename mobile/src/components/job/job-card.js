@@ -1,0 +1,43 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+
+import { AppText } from "@/components/app-text";
+import { Card } from "@/components/card";
+import { ListRow } from "@/components/list-row";
+import { RouteSummary } from "@/components/route-summary";
+import { SERVICE_ICONS } from "@/components/services";
+import { StatusPill } from "@/components/status-pill";
+import { useFormats } from "@/components/use-formats";
+import { spacing } from "@/design/tokens";
+
+import { hasJobFailed, useJobPhase } from "./job-phase";
+
+/** @param {{ job: import("@/api/schema").JobSummary, onPress: () => void }} props */
+export function JobCard({ job, onPress }) {
+  const { t } = useTranslation();
+  const { formatDateTime, formatPrice } = useFormats();
+  const phase = useJobPhase(job);
+  const { request } = job;
+
+  return (
+    <Card onPress={onPress} style={styles.card}>
+      <ListRow
+        icon={SERVICE_ICONS[request.service]}
+        title={t(`services.${request.service}`)}
+        subtitle={formatDateTime(job.closedAt ?? request.scheduledAt ?? job.assignedAt)}
+        trailing={
+          <AppText variant="heading" tone={hasJobFailed(job) ? "muted" : "default"}>
+            {formatPrice(job.agreedPrice)}
+          </AppText>
+        }
+      />
+      <RouteSummary {...request} numberOfLines={1} />
+      <StatusPill {...phase} style={styles.phase} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.xxs, paddingTop: spacing.xs },
+  phase: { alignSelf: "flex-start", marginTop: spacing.xxs }
+});

@@ -1,0 +1,29 @@
+import { FlashList } from "@shopify/flash-list";
+import { StyleSheet } from "react-native";
+
+import { spacing } from "@/design/tokens";
+
+import { useTabBarInset } from "./floating-tab-bar";
+import { ListSeparator } from "./list-separator";
+import { useAsyncAction } from "./use-async-action";
+
+/** A list of cards that fills a tab. A pull shows progress until `onRefresh` has settled. */
+export function TabList({ onRefresh, ...listProps }) {
+  const tabBarInset = useTabBarInset();
+  const refresh = useAsyncAction(onRefresh);
+
+  return (
+    <FlashList
+      keyExtractor={(item) => item.id}
+      ItemSeparatorComponent={ListSeparator}
+      refreshing={refresh.isPending}
+      onRefresh={refresh.runAction}
+      contentContainerStyle={{ ...styles.content, paddingBottom: tabBarInset + spacing.md }}
+      {...listProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: spacing.md, paddingTop: spacing.xs }
+});
