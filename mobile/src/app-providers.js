@@ -11,8 +11,7 @@ import { Toaster } from "sonner-native";
 import { AdaptersContext } from "@/adapters";
 import { queryClient } from "@/api/query-client";
 import { colors } from "@/design/tokens";
-import { usePositionReporting } from "@/location/use-position-reporting";
-import { startRealtime } from "@/realtime/connection";
+import { SessionServices } from "@/session-services";
 import { restoreAuth, useAuthStore } from "@/state/auth-store";
 import { configureSecureStorage } from "@/state/secure-storage";
 
@@ -47,13 +46,6 @@ export function AppProviders({ adapters, children }) {
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );
-}
-
-/** A leaf component, so that the queries it observes re-render no screen. */
-function SessionServices({ token }) {
-  useEffect(() => startRealtime(token), [token]);
-  usePositionReporting();
-  return null;
 }
 
 const styles = StyleSheet.create({

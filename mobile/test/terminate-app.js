@@ -1,12 +1,21 @@
 import { cleanupAsync } from "@testing-library/react-native";
 
 import { queryClient } from "@/api/query-client";
+import { useOutboxStore } from "@/outbox/outbox-store";
 import { useAuthStore } from "@/state/auth-store";
 import { useJobPinStore } from "@/state/job-pin-store";
 import { useRequestDraftStore } from "@/state/request-draft-store";
+import { useRideProgressStore } from "@/state/ride-progress-store";
 import { useRoleStore } from "@/state/role-store";
 
-const STORES = [useAuthStore, useJobPinStore, useRequestDraftStore, useRoleStore];
+const STORES = [
+  useAuthStore,
+  useJobPinStore,
+  useOutboxStore,
+  useRequestDraftStore,
+  useRideProgressStore,
+  useRoleStore
+];
 
 /** Discards what a killed process would lose: the rendered tree and all state in memory. */
 export async function terminateApp() {

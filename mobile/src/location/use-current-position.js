@@ -5,13 +5,14 @@ import { queryKeys } from "@/api/query-keys";
 import { useLocationPermission } from "@/location/use-location-permission";
 
 /** A query for the device's position. It never prompts, and is disabled without permission. */
-export function useCurrentPosition() {
+export function useCurrentPosition({ refetchInterval } = {}) {
   const { location } = useAdapters();
   const { status } = useLocationPermission();
   return useQuery({
     queryKey: queryKeys.currentPosition,
     queryFn: () => location.getCurrentPosition(),
     enabled: status === "granted",
-    networkMode: "always"
+    networkMode: "always",
+    refetchInterval
   });
 }

@@ -7,9 +7,15 @@ import { cacheTrackPoint } from "@/api/track-points";
 const EVENT_HANDLERS = {
   "offer.new": ({ requestId }) => refreshRequestQueries(requestId),
   "offer.update": ({ requestId }) => refreshRequestQueries(requestId),
-  "request.update": ({ requestId }) => refreshRequestQueries(requestId),
+  "request.update": ({ requestId }) => {
+    refreshRequestQueries(requestId);
+    // A closed request makes its other threads read-only.
+    refreshQueries(queryKeys.threads);
+  },
   "job.status": ({ jobId }) =>
     refreshQueries(queryKeys.job(jobId), queryKeys.jobLists, queryKeys.nearbyRequests),
+  "chat.message": ({ threadId }) =>
+    refreshQueries(queryKeys.messages(threadId), queryKeys.unreadCounts),
   "pin.locked": ({ jobId }) => refreshQueries(queryKeys.job(jobId)),
   "provider.update": () => refreshQueries(queryKeys.provider, queryKeys.nearbyRequests),
   "track.point": ({ jobId, ...point }) => cacheTrackPoint(jobId, point),

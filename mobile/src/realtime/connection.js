@@ -4,6 +4,7 @@ import { getBaseUrl } from "@/api/base-url";
 import { fetchEvents } from "@/api/events";
 import { refreshQueries } from "@/api/query-client";
 import { queryKeys } from "@/api/query-keys";
+import { flushOutbox } from "@/outbox/outbox";
 import { applyEvent } from "@/realtime/apply-event";
 import { createEventReplay } from "@/realtime/event-replay";
 import { openSocket } from "@/realtime/socket";
@@ -19,8 +20,14 @@ export function startRealtime(token) {
     onResync: () => refreshQueries(queryKeys.live)
   });
 
+  // Each connection starts with a heartbeat, which is the first sign that the server is reachable.
+  function handleHeartbeat({ latestEventId }) {
+    replay.receiveLatestEventId(latestEventId);
+    flushOutbox();
+  }
+
   function handleMessage(message) {
-    if (message.type === "heartbeat") replay.receiveLatestEventId(message.data.latestEventId);
+    if (message.type === "heartbeat") handleHeartbeat(message.data);
     else if (message.id) replay.receiveEvent(message);
     else applyEvent(message);
   }

@@ -7,6 +7,8 @@ import { readSecureValue, writeSecureValue } from "@/state/secure-storage";
 
 export const SESSION_KEY = "session";
 
+const sessionStartListeners = new Set();
+
 /**
  * @typedef {object} AuthState
  * @property {"restoring" | "signedOut" | "signedIn"} status
@@ -44,6 +46,14 @@ export async function handleRejectedToken(token) {
   if (token && token === useAuthStore.getState().token) await signOut();
 }
 
+/**
+ * Lets a module in a higher layer load a user's stored data. The status becomes "signedIn" only
+ * after the promise of `listener(userId)` settles.
+ */
+export function subscribeToSessionStart(listener) {
+  sessionStartListeners.add(listener);
+}
+
 /** Lets a module in a higher layer clear its own cache on sign-out. */
 export function subscribeToSignOut(listener) {
   return useAuthStore.subscribe((state, previousState) => {
@@ -52,6 +62,11 @@ export function subscribeToSignOut(listener) {
 }
 
 async function activateSession({ token, userId }) {
-  await Promise.all([restoreRole(userId), restoreJobPins()]);
+  // Unreadable stored data must not keep the user on the launch screen.
+  await Promise.allSettled([
+    restoreRole(userId),
+    restoreJobPins(),
+    ...Array.from(sessionStartListeners, (listener) => listener(userId))
+  ]);
   useAuthStore.setState({ status: "signedIn", token, userId });
 }
