@@ -3,6 +3,7 @@ import { useQuery } from "@tanstack/react-query";
 import { api } from "@/api/client";
 import { queryKeys } from "@/api/query-keys";
 
+const DEFAULT_EMERGENCY_NUMBER = "911";
 const CONFIG_STALE_TIME_MS = 60 * 60 * 1000;
 
 /** The region's settings. */
@@ -13,4 +14,9 @@ export function useConfig() {
     queryFn: ({ signal }) => api.get("/config", { signal }),
     staleTime: CONFIG_STALE_TIME_MS
   });
+}
+
+/** The region's emergency number, or the bundled one while no settings are loaded or cached. */
+export function useEmergencyNumber() {
+  return useConfig().data?.emergencyNumber ?? DEFAULT_EMERGENCY_NUMBER;
 }

@@ -17,6 +17,14 @@ export function useOffers(requestId) {
   });
 }
 
+export function useProviderCredentials(offerId) {
+  return useQuery({
+    queryKey: queryKeys.providerCredentials(offerId),
+    /** @returns {Promise<import("./schema").ProviderCredentials>} */
+    queryFn: ({ signal }) => api.get(`/offers/${encodeURIComponent(offerId)}/provider`, { signal })
+  });
+}
+
 /** Takes an offer id and resolves to the new job. */
 export function useAcceptOffer(requestId) {
   return useMutation({

@@ -14,6 +14,11 @@ export function buildPagedQueryOptions({ queryKey, url, params }) {
   });
 }
 
+/** Fetches the next page of `query`, if it has one, without cancelling a refetch in flight. */
+export function loadNextPage(query) {
+  if (query.hasNextPage) query.fetchNextPage({ cancelRefetch: false });
+}
+
 function listPageItems({ pages }) {
   return pages.flatMap((page) => page.items);
 }

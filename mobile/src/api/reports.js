@@ -12,7 +12,7 @@ export function useCreateReport(jobId) {
       if (report.current?.category !== category || report.current.description !== description) {
         report.current = { id: randomUUID(), category, description };
       }
-      return api.post(`/jobs/${encodeURIComponent(jobId)}/reports`, report.current);
+      return api.post(`/jobs/${jobId}/reports`, report.current);
     }
   });
 }

@@ -73,6 +73,8 @@ export function MapScreen({
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.background },
   header: {
+    // The panel rises with the keyboard, and must not cover the header's buttons.
+    zIndex: 1,
     minHeight: HEADER_HEIGHT,
     justifyContent: "space-between",
     paddingHorizontal: spacing.md,

@@ -2,7 +2,11 @@ import { Redirect } from "expo-router";
 
 import { useAdapters } from "@/adapters";
 import { useProviderPosition } from "@/api/track-points";
+import { ChatButton } from "@/components/chat-button";
+import { EmergencyButton } from "@/components/emergency/emergency-button";
 import { MapScreen } from "@/components/map-screen";
+import { Row } from "@/components/row";
+import { ReportButton } from "@/components/trust/report-button";
 
 import { AgreedPrice } from "./agreed-price";
 import { CancelJobButton } from "./cancel-job-button";
@@ -10,9 +14,11 @@ import { CancelledJobScreen } from "./cancelled-job-screen";
 import { EndJobButtons } from "./end-job-buttons";
 import { hasJobStarted, listDestinations } from "./job-route";
 import { JobStatus } from "./job-status";
+import { useOtherParty } from "./use-other-party";
 
 /**
- * What both parties see of a job: map, status, price and cancellation. `children` hold the rest.
+ * What both parties see of a job: map, chat, emergency, status, price and the ways to end it.
+ * `children` hold the rest.
  *
  * @param {object} props
  * @param {import("@/api/schema").JobDetail} props.job
@@ -26,7 +32,7 @@ export function JobScreen({ job, footer, children }) {
   return (
     <MapScreen
       hasBackButton
-      headerAction={job.allowedActions.includes("cancel") && <CancelJobButton job={job} />}
+      headerAction={<HeaderActions job={job} />}
       mapProps={{ pickup, stops, dropoff, fitPoints: [origin, ...listDestinations(job)] }}
       mapChildren={<LiveProviderMarker job={job} />}
       footer={footer}
@@ -34,8 +40,20 @@ export function JobScreen({ job, footer, children }) {
       <JobStatus job={job} />
       {children}
       <AgreedPrice job={job} />
+      {job.allowedActions.includes("cancel") && <CancelJobButton job={job} />}
       <EndJobButtons job={job} />
+      <ReportButton job={job} />
     </MapScreen>
+  );
+}
+
+function HeaderActions({ job }) {
+  const { firstName } = useOtherParty(job);
+  return (
+    <Row>
+      <ChatButton floating threadId={job.threadId} name={firstName} />
+      <EmergencyButton job={job} />
+    </Row>
   );
 }
 

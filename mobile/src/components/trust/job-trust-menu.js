@@ -1,4 +1,3 @@
-import { router } from "expo-router";
 import Flag from "lucide-react-native/icons/flag";
 import { useTranslation } from "react-i18next";
 
@@ -6,6 +5,7 @@ import { ListRow } from "@/components/list-row";
 import { MenuCard } from "@/components/menu-card";
 
 import { BlockUserRow } from "./block-user-row";
+import { navigateToReport } from "./report-button";
 
 /**
  * Lets the user report `job` or block its other party.
@@ -25,8 +25,4 @@ export function JobTrustMenu({ job }) {
       <BlockUserRow person={job.role === "customer" ? job.provider : job.customer} />
     </MenuCard>
   );
-}
-
-export function navigateToReport(job) {
-  router.navigate(`/jobs/${job.id}/report`);
 }

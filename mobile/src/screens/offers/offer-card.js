@@ -5,9 +5,10 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/app-text";
 import { Button } from "@/components/button";
 import { Card } from "@/components/card";
-import { PersonSummary } from "@/components/person-summary";
+import { ChatButton } from "@/components/chat-button";
 import { Row } from "@/components/row";
 import { StatusPill } from "@/components/status-pill";
+import { ProviderLink } from "@/components/trust/provider-link";
 import { useFormats } from "@/components/use-formats";
 import { VehicleSummary } from "@/components/vehicle-summary";
 import { MIN_TOUCH_SIZE, spacing } from "@/design/tokens";
@@ -15,10 +16,10 @@ import { MIN_TOUCH_SIZE, spacing } from "@/design/tokens";
 /**
  * @param {object} props
  * @param {import("@/api/schema").OfferDetail} props.offer
- * @param {number} props.offeredPrice The customer's price.
+ * @param {import("@/api/schema").RequestDetail} props.request
  * @param {string | null} props.acceptingOfferId The offer whose acceptance is in flight.
  */
-export function OfferCard({ offer, offeredPrice, acceptingOfferId, onAccept, onReject }) {
+export function OfferCard({ offer, request, acceptingOfferId, onAccept, onReject }) {
   const { t } = useTranslation("offers");
   const { formatPrice, formatDuration } = useFormats();
   const { provider } = offer;
@@ -32,23 +33,22 @@ export function OfferCard({ offer, offeredPrice, acceptingOfferId, onAccept, onR
           <AppText variant="price" tone={offer.status === "pending" ? "default" : "muted"}>
             {price}
           </AppText>
-          <PriceDifference amount={offer.price - offeredPrice} />
+          <PriceDifference amount={offer.price - request.offeredPrice} />
         </View>
-        <StatusPill
-          tone="live"
-          icon={Clock}
-          label={t("eta", { duration: formatDuration(offer.etaMin) })}
-        />
+        {!request.scheduledAt && (
+          <StatusPill
+            tone="live"
+            icon={Clock}
+            label={t("eta", { duration: formatDuration(offer.etaMin) })}
+          />
+        )}
       </Row>
-      <PersonSummary
-        isVerified
-        person={provider}
-        detail={t("job:tripCount", { count: provider.tripCount })}
-      />
+      <ProviderLink provider={provider} offerId={offer.id} />
       <VehicleSummary vehicle={offer.vehicle} />
       <Row gap={spacing.xs} style={styles.actions}>
         {offer.status === "pending" ? (
           <>
+            <ChatButton threadId={offer.threadId} name={provider.name} />
             <Button
               compact
               variant="secondary"

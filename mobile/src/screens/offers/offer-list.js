@@ -50,7 +50,7 @@ export function OfferList({ request, acceptingOfferId, onAccept }) {
       renderItem={({ item: offer }) => (
         <OfferCard
           offer={offer}
-          offeredPrice={request.offeredPrice}
+          request={request}
           acceptingOfferId={acceptingOfferId}
           onAccept={() => onAccept(offer.id)}
           onReject={() => rejectOffer.mutateAsync(offer.id)}

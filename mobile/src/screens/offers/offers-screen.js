@@ -18,6 +18,8 @@ import { CancelRequestButton } from "./cancel-request-button";
 import { OfferList } from "./offer-list";
 
 const EXPIRY_WARNING_SECONDS = 60;
+// A scheduled request stays open for up to 30 days.
+const MAX_COUNTDOWN_SECONDS = 30 * 60;
 
 export function OffersScreen({ requestId }) {
   const requestQuery = useRequest(requestId);
@@ -53,6 +55,7 @@ function RequestOffers({ request }) {
       hasBackButton
       scrollable={false}
       title={t("title")}
+      subtitle={t(`common:services.${request.service}`)}
       headerAction={<ExpiryCountdown expiresAt={request.expiresAt} />}
       footer={<CancelRequestButton requestId={request.id} />}
     >
@@ -68,6 +71,8 @@ function RequestOffers({ request }) {
 function ExpiryCountdown({ expiresAt }) {
   const { t } = useTranslation("offers");
   const secondsLeft = useSecondsUntil(expiresAt);
+  if (secondsLeft > MAX_COUNTDOWN_SECONDS) return null;
+
   return (
     <StatusPill
       icon={Timer}

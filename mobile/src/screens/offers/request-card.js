@@ -13,15 +13,22 @@ import { stepPrice } from "@/components/price-step";
 import { RouteSummary } from "@/components/route-summary";
 import { Row } from "@/components/row";
 import { Sheet } from "@/components/sheet";
+import { ShipmentPills } from "@/components/shipment/shipment-pills";
 import { useFormats } from "@/components/use-formats";
+import { spacing } from "@/design/tokens";
 
-/** The customer's route and price, with a way to raise the price. */
+/** The customer's route, load and price, with a way to raise the price. */
 export function RequestCard({ request }) {
   const { t } = useTranslation("offers");
   const { formatPrice } = useFormats();
   return (
     <Card>
       <RouteSummary {...request} numberOfLines={1} />
+      {Boolean(request.scheduledAt || request.weightKg) && (
+        <Row wrap gap={spacing.xs}>
+          <ShipmentPills request={request} />
+        </Row>
+      )}
       <Row>
         <View accessible style={styles.price}>
           <AppText variant="caption" tone="muted">

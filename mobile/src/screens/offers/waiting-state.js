@@ -9,12 +9,17 @@ import { colors, radii } from "@/design/tokens";
 const MAP_PADDING = { top: 0, bottom: 0 };
 
 /** Shown until the first offer. The map lets the customer check the route in the meantime. */
-export function WaitingState({ request: { pickup, stops, dropoff } }) {
+export function WaitingState({ request: { pickup, stops, dropoff, scheduledAt } }) {
   const { t } = useTranslation("offers", { keyPrefix: "empty" });
   const { MapView } = useAdapters().map;
   return (
     <>
-      <EmptyState icon={Radar} tone="live" title={t("title")} message={t("message")} />
+      <EmptyState
+        icon={Radar}
+        tone="live"
+        title={t("title")}
+        message={t(scheduledAt ? "scheduledMessage" : "message")}
+      />
       <View aria-hidden style={styles.map}>
         <MapView
           center={pickup}

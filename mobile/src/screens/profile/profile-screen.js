@@ -1,22 +1,26 @@
 import { router } from "expo-router";
+import Ban from "lucide-react-native/icons/ban";
 import HeartHandshake from "lucide-react-native/icons/heart-handshake";
+import MapPinHouse from "lucide-react-native/icons/map-pin-house";
 import Pencil from "lucide-react-native/icons/pencil";
+import UserRoundX from "lucide-react-native/icons/user-round-x";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 
 import { useMe } from "@/api/account";
 import { SignOutButton } from "@/components/account/sign-out-button";
-import { Card } from "@/components/card";
 import { ListRow } from "@/components/list-row";
+import { MenuCard } from "@/components/menu-card";
 import { QueryState } from "@/components/query-state";
 import { Screen } from "@/components/screen";
-import { spacing } from "@/design/tokens";
+import { VerificationRow } from "@/components/verification/verification-row";
+import { useRoleStore } from "@/state/role-store";
 
 import { AccountSummary } from "./account-summary";
 import { RoleCard } from "./role-card";
 
 export function ProfileScreen() {
   const { t } = useTranslation("profile");
+  const role = useRoleStore((state) => state.role);
 
   return (
     <Screen title={t("common:tabs.profile")} hasTabBar>
@@ -25,12 +29,19 @@ export function ProfileScreen() {
           <>
             <AccountSummary account={account} />
             <RoleCard />
-            <Card style={styles.menu}>
+            <MenuCard>
               <ListRow
                 icon={Pencil}
                 title={t("edit")}
                 subtitle={t("editHint")}
                 onPress={() => router.navigate("/profile/edit")}
+              />
+              {[role, ...account.roles].includes("provider") && <VerificationRow />}
+              <ListRow
+                icon={MapPinHouse}
+                title={t("savedAddresses:title")}
+                subtitle={t("savedAddressesHint")}
+                onPress={() => router.navigate("/profile/saved-addresses")}
               />
               <ListRow
                 icon={HeartHandshake}
@@ -41,7 +52,21 @@ export function ProfileScreen() {
                 }
                 onPress={() => router.navigate("/profile/emergency-contacts")}
               />
-            </Card>
+            </MenuCard>
+            <MenuCard>
+              <ListRow
+                icon={Ban}
+                tone="muted"
+                title={t("trust:blockedUsers.title")}
+                onPress={() => router.navigate("/profile/blocked-users")}
+              />
+              <ListRow
+                icon={UserRoundX}
+                tone="muted"
+                title={t("trust:deleteAccount.title")}
+                onPress={() => router.navigate("/profile/delete-account")}
+              />
+            </MenuCard>
           </>
         )}
       </QueryState>
@@ -49,7 +74,3 @@ export function ProfileScreen() {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  menu: { gap: spacing.xxs, paddingVertical: spacing.xs }
-});

@@ -1,12 +1,13 @@
 import { Redirect } from "expo-router";
-import CircleCheck from "lucide-react-native/icons/circle-check";
-import { useTranslation } from "react-i18next";
 
 import { useJob } from "@/api/jobs";
+import { useJobPhase } from "@/components/job/job-phase";
 import { useOtherParty } from "@/components/job/use-other-party";
 import { OutcomeScreen } from "@/components/outcome-screen";
 import { QueryScreen } from "@/components/query-screen";
+import { useServiceTranslation } from "@/components/use-service-translation";
 
+import { HelpActions } from "./help-actions";
 import { RatingForm } from "./rating-form";
 
 export function RateScreen({ jobId }) {
@@ -15,7 +16,8 @@ export function RateScreen({ jobId }) {
 }
 
 function JobRating({ job }) {
-  const { t } = useTranslation("rate");
+  const { t } = useServiceTranslation(job.request.service, "rate");
+  const { label, tone, icon } = useJobPhase(job);
   const { firstName } = useOtherParty(job);
 
   if (job.status !== "completed") return <Redirect href={`/jobs/${job.id}`} />;
@@ -24,5 +26,9 @@ function JobRating({ job }) {
   const message = job.myRating
     ? t("alreadyRated", { name: firstName, count: job.myRating.stars })
     : t("closed");
-  return <OutcomeScreen icon={CircleCheck} tone="success" title={t("title")} message={message} />;
+  return (
+    <OutcomeScreen icon={icon} tone={tone} title={label} message={message}>
+      <HelpActions job={job} />
+    </OutcomeScreen>
+  );
 }

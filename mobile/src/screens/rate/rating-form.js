@@ -1,6 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useController, useForm } from "react-hook-form";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { toast } from "sonner-native";
 import { z } from "zod";
@@ -9,14 +8,16 @@ import { useRateJob } from "@/api/jobs";
 import { AppText } from "@/components/app-text";
 import { Avatar } from "@/components/avatar";
 import { Button } from "@/components/button";
-import { Card } from "@/components/card";
 import { FormTextField } from "@/components/form-text-field";
-import { AgreedPrice } from "@/components/job/agreed-price";
+import { useJobPhase } from "@/components/job/job-phase";
 import { useOtherParty } from "@/components/job/use-other-party";
 import { navigateHome } from "@/components/navigate-home";
 import { Screen } from "@/components/screen";
+import { useServiceTranslation } from "@/components/use-service-translation";
 import { spacing } from "@/design/tokens";
 
+import { HelpActions } from "./help-actions";
+import { OutcomeCard } from "./outcome-card";
 import { StarInput } from "./star-input";
 
 const MAX_COMMENT_LENGTH = 300;
@@ -27,7 +28,8 @@ const ratingSchema = z.object({
 });
 
 export function RatingForm({ job }) {
-  const { t } = useTranslation("rate");
+  const { t } = useServiceTranslation(job.request.service, "rate");
+  const { label: title } = useJobPhase(job);
   const otherParty = useOtherParty(job);
   const rateJob = useRateJob(job.id);
   const { control, handleSubmit } = useForm({
@@ -44,13 +46,11 @@ export function RatingForm({ job }) {
 
   return (
     <Screen
-      title={t("title")}
+      title={title}
       headerAction={<Button variant="text" label={t("skip")} onPress={navigateHome} />}
       footer={<Button label={t("submit")} onPress={handleSubmit(submitRating)} />}
     >
-      <Card tone="success">
-        <AgreedPrice job={job} />
-      </Card>
+      <OutcomeCard job={job} />
       <View style={styles.question}>
         <Avatar name={otherParty.name} photoUrl={otherParty.photoUrl} size={80} />
         <AppText variant="heading" centered>
@@ -63,6 +63,7 @@ export function RatingForm({ job }) {
         />
       </View>
       <FormTextField control={control} name="comment" label={t("comment")} multiline />
+      <HelpActions job={job} />
     </Screen>
   );
 }

@@ -1,0 +1,40 @@
+import ShieldAlert from "lucide-react-native/icons/shield-alert";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Keyboard, StyleSheet } from "react-native";
+
+import { Button } from "@/components/button";
+import { radii, shadows, spacing } from "@/design/tokens";
+
+import { EmergencySheet } from "./emergency-sheet";
+
+/** @param {{ job: import("@/api/schema").JobDetail }} props */
+export function EmergencyButton({ job }) {
+  const { t } = useTranslation("emergency");
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+
+  function openSheet() {
+    // The PIN keypad would cover the sheet.
+    Keyboard.dismiss();
+    setIsSheetVisible(true);
+  }
+
+  return (
+    <>
+      <Button
+        compact
+        variant="danger"
+        icon={ShieldAlert}
+        label={t("button")}
+        accessibilityLabel={t("title")}
+        onPress={openSheet}
+        style={styles.button}
+      />
+      <EmergencySheet job={job} visible={isSheetVisible} onClose={() => setIsSheetVisible(false)} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { paddingHorizontal: spacing.md, borderRadius: radii.full, boxShadow: shadows.floating }
+});

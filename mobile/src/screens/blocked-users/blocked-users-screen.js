@@ -1,0 +1,60 @@
+import { FlashList } from "@shopify/flash-list";
+import Ban from "lucide-react-native/icons/ban";
+import { useTranslation } from "react-i18next";
+
+import { useBlockedUsers } from "@/api/blocks";
+import { loadNextPage } from "@/api/paging";
+import { Card } from "@/components/card";
+import { EmptyState } from "@/components/empty-state";
+import { ListSeparator } from "@/components/list-separator";
+import { PageStatus } from "@/components/page-status";
+import { PersonSummary } from "@/components/person-summary";
+import { QueryState } from "@/components/query-state";
+import { Screen } from "@/components/screen";
+import { UnblockButton } from "@/components/trust/unblock-button";
+import { useBottomInset } from "@/components/use-bottom-inset";
+import { spacing } from "@/design/tokens";
+
+export function BlockedUsersScreen() {
+  const { t } = useTranslation("trust", { keyPrefix: "blockedUsers" });
+  const query = useBlockedUsers();
+  const bottomInset = useBottomInset();
+
+  return (
+    <Screen hasBackButton scrollable={false} title={t("title")}>
+      <QueryState query={query}>
+        {(users) =>
+          users.length === 0 ? (
+            <EmptyState icon={Ban} title={t("emptyTitle")} message={t("emptyMessage")} />
+          ) : (
+            <FlashList
+              data={users}
+              keyExtractor={(user) => user.id}
+              renderItem={({ item }) => <BlockedUserCard user={item} />}
+              ItemSeparatorComponent={ListSeparator}
+              ListFooterComponent={<PageStatus query={query} />}
+              onEndReached={() => loadNextPage(query)}
+              contentContainerStyle={{
+                padding: spacing.md,
+                paddingBottom: bottomInset + spacing.md
+              }}
+            />
+          )
+        }
+      </QueryState>
+    </Screen>
+  );
+}
+
+function BlockedUserCard({ user }) {
+  const { t } = useTranslation("job");
+  const name = user.name ?? t("deletedUser");
+  return (
+    <Card>
+      <PersonSummary
+        person={{ ...user, name }}
+        trailing={<UnblockButton userId={user.id} name={name} />}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,20 @@
+import { create } from "zustand";
+
+import { subscribeToSignOut } from "@/state/auth-store";
+
+export const EMPTY_DRAFT = { text: "", photoUri: null };
+
+/** The message being composed in each thread, by thread id. It outlives the screen. */
+const useDraftStore = create(() => ({}));
+
+subscribeToSignOut(() => useDraftStore.setState({}, true));
+
+export function useMessageDraft(threadId) {
+  return useDraftStore((drafts) => drafts[threadId] ?? EMPTY_DRAFT);
+}
+
+export function updateMessageDraft(threadId, fields) {
+  useDraftStore.setState((drafts) => ({
+    [threadId]: { ...EMPTY_DRAFT, ...drafts[threadId], ...fields }
+  }));
+}
