@@ -1,5 +1,6 @@
 from ipaddress import ip_address
 
+import structlog
 from fastapi import APIRouter, FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 
@@ -22,6 +23,8 @@ async def get_latest_text(phone: str, context: Context, client_ip: IpAddress) ->
 
 
 def create_dev_app(settings: Settings, gateways: Gateways) -> FastAPI:
+    # An entry per request would bury the printed sign-in codes.
+    structlog.configure(wrapper_class=structlog.make_filtering_bound_logger("warning"))
     app = create_app(settings, gateways)
     app.include_router(router)
     # The browser preview is served from another port.

@@ -7,19 +7,23 @@ from datetime import UTC, datetime
 import pytest
 import time_machine
 from hypothesis import settings as hypothesis_settings
-from sqlalchemy import delete
 
 from dev.database import create_temporary_database, migrate_database
 from dev.gateways import FakeSmsGateway, build_fake_gateways
 from tests.factories.clients import ClientFactory
+from tests.support.database import delete_all_rows
 from tests.support.live_server import serve_app
 from tests.support.sockets import SocketFactory
 from trato.app import create_app
-from trato.models.base import Base
 from trato.settings import CoreSettings, Region, Settings, load_settings
 
 hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
 hypothesis_settings.load_profile("seeded")
+
+
+def pytest_addoption(parser):
+    parser.addoption("--job-count", type=int, default=100, help="jobs of the fault-injection test")
+    parser.addoption("--example-count", type=int, default=10, help="malformed values per field")
 
 
 @pytest.fixture(scope="session")
@@ -52,9 +56,7 @@ async def context(app, server_port):
     """The application's context. Every row that the test writes is deleted after it."""
     context = app.state.context
     yield context
-    async with context.engine.begin() as connection:
-        for table in reversed(Base.metadata.sorted_tables):
-            await connection.execute(delete(table))
+    await delete_all_rows(context)
 
 
 @pytest.fixture

@@ -1,5 +1,6 @@
 import pytest
 
+from trato.serving import ServingSettings
 from trato.settings import CoreSettings, Settings, load_settings
 
 
@@ -30,3 +31,17 @@ def test_settings_name_the_invalid_region_variable(monkeypatch, name):
 
     with pytest.raises(SystemExit, match=name):
         load_settings(CoreSettings)
+
+
+@pytest.mark.parametrize(("value", "expected"), [("+56", ("+56",)), ("+56, +54", ("+56", "+54"))])
+def test_settings_read_comma_separated_phone_prefixes(monkeypatch, value, expected):
+    monkeypatch.setenv("REGION__PHONE_PREFIXES", value)
+
+    assert load_settings(CoreSettings).region.phone_prefixes == expected
+
+
+def test_settings_refuse_a_trusted_proxy_that_is_not_an_ip_network(monkeypatch):
+    monkeypatch.setenv("TRUSTED_PROXIES", "10.0.0.0/24,*")
+
+    with pytest.raises(SystemExit, match="TRUSTED_PROXIES"):
+        load_settings(ServingSettings)

@@ -1,15 +1,20 @@
+import os
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
+import structlog
 from fastapi import FastAPI
 
 from trato.api.body_limit import BodyLimitMiddleware
 from trato.api.error_handlers import ERROR_HANDLERS
 from trato.api.router import router
+from trato.api.telemetry import TelemetryMiddleware
 from trato.context import AppContext
 from trato.gateways import Gateways
 from trato.scheduler import create_scheduler
 from trato.settings import Settings
+
+logger = structlog.get_logger()
 
 
 def create_app(settings: Settings, gateways: Gateways) -> FastAPI:
@@ -17,6 +22,7 @@ def create_app(settings: Settings, gateways: Gateways) -> FastAPI:
     app = FastAPI(lifespan=lifespan, exception_handlers=ERROR_HANDLERS, openapi_url=None)
     app.state.context = AppContext(settings, gateways)
     app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(TelemetryMiddleware, routes=app.routes)
     app.include_router(router)
     return app
 
@@ -27,5 +33,7 @@ async def lifespan(app: FastAPI) -> AsyncIterator[None]:
     scheduler = create_scheduler(context)
     async with context.run_background_tasks():
         scheduler.start()
+        logger.info("worker_started", pid=os.getpid())
         yield
         scheduler.shutdown()
+    logger.info("worker_stopped", pid=os.getpid())

@@ -1,8 +1,7 @@
 """The production entry point: `python -m trato.main`."""
 
-import uvicorn
 from fastapi import FastAPI
-from pydantic import DirectoryPath, PositiveInt
+from pydantic import DirectoryPath
 
 from trato.app import create_app
 from trato.gateways import Gateways
@@ -10,14 +9,12 @@ from trato.gateways.dlib_face_matcher import DlibFaceMatcher
 from trato.gateways.file_storage import FileStorage
 from trato.gateways.mail import SmtpMailGateway, SmtpSettings
 from trato.gateways.sms import KannelSettings, KannelSmsGateway
-from trato.serving import UVICORN_OPTIONS
-from trato.settings import Settings, load_settings
+from trato.logs import configure_logging
+from trato.serving import ServingSettings, run_workers
+from trato.settings import load_settings
 
 
-class ProductionSettings(Settings):
-    bind_address: str = "127.0.0.1"
-    port: int = 8000
-    worker_count: PositiveInt = 2
+class ProductionSettings(ServingSettings):
     upload_directory: DirectoryPath
     kannel: KannelSettings
     smtp: SmtpSettings | None = None
@@ -25,6 +22,7 @@ class ProductionSettings(Settings):
 
 def create_production_app() -> FastAPI:
     settings = load_settings(ProductionSettings)
+    configure_logging(settings.log_level)
     gateways = Gateways(
         sms=KannelSmsGateway(settings.kannel),
         file_storage=FileStorage(settings.upload_directory),
@@ -35,15 +33,7 @@ def create_production_app() -> FastAPI:
 
 
 def main() -> None:
-    settings = load_settings(ProductionSettings)
-    uvicorn.run(
-        "trato.main:create_production_app",
-        factory=True,
-        host=settings.bind_address,
-        port=settings.port,
-        workers=settings.worker_count,
-        **UVICORN_OPTIONS,
-    )
+    run_workers("trato.main:create_production_app", load_settings(ProductionSettings))
 
 
 if __name__ == "__main__":

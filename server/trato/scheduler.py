@@ -1,5 +1,6 @@
 """Periodic tasks. Every worker runs them, so each one is idempotent."""
 
+import asyncio
 from collections.abc import Awaitable, Callable
 from dataclasses import dataclass
 from functools import partial
@@ -13,11 +14,13 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from trato.context import AppContext
 from trato.database import TRANSIENT_DATABASE_ERRORS
+from trato.metrics import TASK_RUNS
 from trato.services.availability import time_out_providers
 from trato.services.documents import expire_documents
 from trato.services.face_comparisons import run_face_comparison
 from trato.services.files import delete_expired_files
 from trato.services.requests import expire_requests
+from trato.services.retention import delete_expired_rows
 from trato.services.safety_mail import mail_safety_event
 
 logger = structlog.get_logger()
@@ -35,6 +38,7 @@ def list_periodic_tasks(context: AppContext) -> list[PeriodicTask]:
     gateways, region = context.gateways, context.settings.region
     every_5_seconds = IntervalTrigger(seconds=5, timezone=region.time_zone)
     every_15_seconds = IntervalTrigger(seconds=15, timezone=region.time_zone)
+    every_minute = IntervalTrigger(minutes=1, timezone=region.time_zone)
     # The run at midnight does the nightly work. The others cover a server that was down then.
     every_hour = CronTrigger(minute=0, timezone=region.time_zone)
     delete_files = partial(delete_expired_files, storage=gateways.file_storage)
@@ -46,6 +50,7 @@ def list_periodic_tasks(context: AppContext) -> list[PeriodicTask]:
             "compare-faces", every_5_seconds, partial(run_face_comparison, gateways=gateways)
         ),
         PeriodicTask("delete-expired-files", every_hour, delete_files),
+        PeriodicTask("delete-expired-rows", every_minute, delete_expired_rows),
     ]
     if gateways.mail:
         mail_event = partial(mail_safety_event, mail=gateways.mail, region=region)
@@ -56,11 +61,19 @@ def list_periodic_tasks(context: AppContext) -> list[PeriodicTask]:
 async def run_periodic_task(context: AppContext, task: PeriodicTask) -> None:
     try:
         record_count = await context.transactions.process_batches(task.process_batch)
+    except asyncio.CancelledError:
+        # A shutdown rolls back the current batch. APScheduler would log that as an error.
+        logger.info("task_interrupted", task=task.name)
     except TRANSIENT_DATABASE_ERRORS:
+        TASK_RUNS.labels(task.name, "deferred").inc()
         logger.warning("task_deferred", task=task.name)
-        return
-    if record_count:
-        logger.info("task_finished", task=task.name, record_count=record_count)
+    except Exception:
+        TASK_RUNS.labels(task.name, "failed").inc()
+        logger.exception("task_failed", task=task.name)
+    else:
+        TASK_RUNS.labels(task.name, "finished").inc()
+        if record_count:
+            logger.info("task_finished", task=task.name, record_count=record_count)
 
 
 def create_scheduler(context: AppContext) -> AsyncIOScheduler:

@@ -8,6 +8,7 @@ from zoneinfo import ZoneInfo
 
 from pydantic import (
     BaseModel,
+    BeforeValidator,
     Field,
     HttpUrl,
     PositiveInt,
@@ -15,13 +16,22 @@ from pydantic import (
     ValidationError,
     field_validator,
 )
-from pydantic_settings import BaseSettings, SettingsConfigDict
+from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 
 from trato.domain.pricing import RateTable
 
 MIN_SECRET_LENGTH = 32
 MIN_SECRET_DISTINCT_CHARACTERS = 10
 PLACEHOLDER_WORDS = ("change", "example", "placeholder", "replace", "secret")
+
+ItemT = TypeVar("ItemT")
+
+
+def split_at_commas(value: object) -> object:
+    return [item.strip() for item in value.split(",")] if isinstance(value, str) else value
+
+
+CommaSeparated = Annotated[tuple[ItemT, ...], NoDecode, BeforeValidator(split_at_commas)]
 
 
 class Region(BaseModel, frozen=True, extra="forbid"):
@@ -31,7 +41,7 @@ class Region(BaseModel, frozen=True, extra="forbid"):
     currency: str = Field(default="UYU", pattern=r"^[A-Z]{3}$")
     currency_symbol: str = "$"
     currency_minor_digits: int = Field(default=2, ge=0, le=3)
-    phone_prefixes: tuple[Annotated[str, Field(pattern=r"^\+[0-9]+$")], ...] = ("+598",)
+    phone_prefixes: CommaSeparated[Annotated[str, Field(pattern=r"^\+[0-9]+$")]] = ("+598",)
     time_zone: ZoneInfo = ZoneInfo("America/Montevideo")
     emergency_number: str = Field(default="911", pattern=r"^[0-9]+$")
     map_centre_lat: float = Field(default=-34.9058, ge=-90, le=90)

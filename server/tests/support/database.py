@@ -1,7 +1,7 @@
-from sqlalchemy import func, select
+from sqlalchemy import delete, func, select
 
 from trato.models.base import Base
-from trato.scheduler import list_periodic_tasks, run_periodic_task
+from trato.scheduler import list_periodic_tasks
 
 
 async def execute_statement(context, statement):
@@ -13,6 +13,12 @@ async def count_rows(context, model):
     return (await execute_statement(context, select(func.count()).select_from(model))).scalar_one()
 
 
+async def delete_all_rows(context):
+    async with context.engine.begin() as connection:
+        for table in reversed(Base.metadata.sorted_tables):
+            await connection.execute(delete(table))
+
+
 async def dump_database(context):
     """Return the text of every row of every table."""
     tables = Base.metadata.sorted_tables
@@ -21,4 +27,4 @@ async def dump_database(context):
 
 async def run_task(context, name):
     (task,) = (task for task in list_periodic_tasks(context) if task.name == name)
-    await run_periodic_task(context, task)
+    await context.transactions.process_batches(task.process_batch)

@@ -13,6 +13,7 @@ from starlette.exceptions import HTTPException
 
 from trato.api.body_limit import build_body_limit_error
 from trato.api.error_responses import build_error_response, render_error
+from trato.api.telemetry import REQUEST_ID_HEADER
 from trato.database import TRANSIENT_DATABASE_ERRORS
 from trato.errors import (
     DatabaseUnavailableError,
@@ -21,6 +22,7 @@ from trato.errors import (
     StorageUnavailableError,
     TratoError,
 )
+from trato.metrics import UNAVAILABLE_RESPONSES
 
 MAX_REPORTED_FIELDS = 10
 
@@ -29,6 +31,7 @@ logger = structlog.get_logger()
 
 async def handle_trato_error(_request: Request, error: TratoError) -> Response:
     if error.status == HTTPStatus.SERVICE_UNAVAILABLE:
+        UNAVAILABLE_RESPONSES.labels(error.code).inc()
         logger.warning(error.code, reason=str(error))
     return render_error(error)
 
@@ -67,8 +70,10 @@ async def handle_database_error(request: Request, error: Exception) -> Response:
     return await handle_trato_error(request, DatabaseUnavailableError(message))
 
 
-async def handle_unexpected_error(_request: Request, _error: Exception) -> Response:
-    return build_error_response(500, "internal_error", "the server raised an unhandled exception")
+async def handle_unexpected_error(request: Request, _error: Exception) -> Response:
+    message = "the server raised an unhandled exception"
+    headers = {REQUEST_ID_HEADER: request.scope["request_id"]}
+    return build_error_response(500, "internal_error", message, headers=headers)
 
 
 ERROR_HANDLERS: dict[int | type[Exception], Callable[[Request, Any], Any]] = {
