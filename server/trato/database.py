@@ -1,4 +1,6 @@
-from sqlalchemy import URL, exc, make_url
+import select
+
+from sqlalchemy import URL, AdaptedConnection, event, exc, make_url
 from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
 
 from trato.settings import CoreSettings
@@ -12,7 +14,9 @@ CONNECTION_PARAMETERS = {
     "keepalives_interval": "5",
     "keepalives_count": "2",
     "tcp_user_timeout": "15000",
-    "options": "-c timezone=UTC",
+    # PostgreSQL's own keepalives release the row locks of a machine that has lost power.
+    "options": "-c timezone=UTC "
+    "-c tcp_keepalives_idle=10 -c tcp_keepalives_interval=5 -c tcp_keepalives_count=2",
 }
 
 # Failures that a retry can fix: a lost connection, a full disk, a deadlock, an exhausted pool.
@@ -26,7 +30,7 @@ def build_engine_url(database_url: str) -> URL:
 
 
 def create_database_engine(settings: CoreSettings) -> AsyncEngine:
-    return create_async_engine(
+    engine = create_async_engine(
         build_engine_url(settings.database_url),
         pool_size=settings.database_pool_size,
         max_overflow=0,
@@ -34,3 +38,17 @@ def create_database_engine(settings: CoreSettings) -> AsyncEngine:
         # Bound parameters hold personal data, and exceptions are logged.
         hide_parameters=True,
     )
+    event.listen(engine.sync_engine, "checkout", _reject_closed_connection)
+    return engine
+
+
+def _reject_closed_connection(connection: AdaptedConnection, *_pool_objects: object) -> None:
+    """Make the pool replace a connection that was closed while it was idle.
+
+    An idle socket becomes readable when it is closed. Unlike `pool_pre_ping`, checking for that
+    costs no round trip.
+    """
+    poller = select.poll()
+    poller.register(connection.driver_connection.fileno(), select.POLLIN)
+    if poller.poll(0):
+        raise exc.DisconnectionError("the idle connection was closed")

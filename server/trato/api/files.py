@@ -35,8 +35,10 @@ async def download_file(
         session, user=user, file_id=file_id, region=context.settings.region
     )
     is_document = file.purpose is FilePurpose.DOCUMENT
+    storage = context.gateways.file_storage
     return FileResponse(
-        context.gateways.file_storage.get_path(file.id),
+        storage.get_path(file.id),
+        stat_result=await storage.stat_file(file.id),
         media_type="image/jpeg",
         headers={
             "Cache-Control": "no-store" if is_document else "private, max-age=86400, immutable",
