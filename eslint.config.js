@@ -49,6 +49,10 @@ module.exports = defineConfig([
     settings: { "import/resolver": { typescript: { project: "mobile/jsconfig.json" } } }
   },
   {
+    files: ["staff/**"],
+    settings: { "import/resolver": { typescript: { project: "staff/jsconfig.json" } } }
+  },
+  {
     files: ["mobile/index.js", "mobile/{app,src}/**/*.js"],
     ignores: ["**/__tests__/**"],
     rules: { "import/no-restricted-paths": ["error", { basePath: __dirname, zones: IMPORT_ZONES }] }
