@@ -1,4 +1,8 @@
-"""Dependencies are async, because FastAPI runs a sync one in its thread pool."""
+"""Dependencies are async, because FastAPI runs a sync one in its thread pool.
+
+FastAPI walks a shared dependency again for each of its dependents. Those that every route uses
+therefore call each other directly.
+"""
 
 import asyncio
 from collections.abc import AsyncIterator
@@ -12,6 +16,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from trato.context import AppContext
 from trato.domain.enums import Language, Role
+from trato.domain.ip_addresses import get_subscriber_network
 from trato.errors import ServerBusyError, UnauthenticatedError
 from trato.models.accounts import User
 from trato.services.accounts import require_role
@@ -30,14 +35,15 @@ async def get_context(connection: HTTPConnection) -> AppContext:
 Context = Annotated[AppContext, Depends(get_context)]
 
 
-async def get_region(context: Context) -> Region:
-    return context.settings.region
+async def get_region(request: Request) -> Region:
+    return (await get_context(request)).settings.region
 
 
 CurrentRegion = Annotated[Region, Depends(get_region)]
 
 
-async def open_session(context: Context) -> AsyncIterator[AsyncSession]:
+async def open_session(request: Request) -> AsyncIterator[AsyncSession]:
+    context = await get_context(request)
     async with context.transactions.open_session() as session:
         yield session
 
@@ -47,18 +53,18 @@ Session = Annotated[AsyncSession, Depends(open_session, scope="function")]
 Credentials = Annotated[HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))]
 
 
-async def get_principal(session: Session, context: Context, credentials: Credentials) -> Principal:
+async def get_principal(request: Request, session: Session, credentials: Credentials) -> Principal:
     if credentials is None:
         raise UnauthenticatedError("the Authorization header holds no bearer token")
-    token = credentials.credentials
-    return await authenticate_token(session, token=token, settings=context.settings)
+    settings = (await get_context(request)).settings
+    return await authenticate_token(session, token=credentials.credentials, settings=settings)
 
 
 CurrentPrincipal = Annotated[Principal, Depends(get_principal)]
 
 
-async def get_current_user(principal: CurrentPrincipal) -> User:
-    return principal.user
+async def get_current_user(request: Request, session: Session, credentials: Credentials) -> User:
+    return (await get_principal(request, session, credentials)).user
 
 
 CurrentUser = Annotated[User, Depends(get_current_user)]
@@ -90,7 +96,7 @@ PreferredLanguage = Annotated[Language, Depends(get_language)]
 async def get_code_delivery(
     context: Context, language: PreferredLanguage, ip_address: IpAddress
 ) -> CodeDelivery:
-    return CodeDelivery(context.gateways.sms, language, ip_address)
+    return CodeDelivery(context.gateways.sms, language, get_subscriber_network(ip_address))
 
 
 CallerCodeDelivery = Annotated[CodeDelivery, Depends(get_code_delivery)]

@@ -29,7 +29,6 @@ from trato.api import (
     vehicles,
 )
 from trato.api.dependencies import get_reviewer
-from trato.schemas.base import ErrorResponse
 
 staff_router = APIRouter(prefix="/staff", tags=["staff"], dependencies=[Depends(get_reviewer)])
 staff_router.include_router(staff_documents.router)
@@ -37,30 +36,32 @@ staff_router.include_router(staff_providers.router)
 staff_router.include_router(staff_incidents.router)
 staff_router.include_router(staff_jobs.router)
 
-router = APIRouter(
-    responses={"default": {"model": ErrorResponse, "description": "Error"}},
-    generate_unique_id_function=lambda route: route.name,
+_RESOURCE_ROUTERS = (
+    system.router,
+    auth.router,
+    accounts.router,
+    saved_addresses.router,
+    blocks.router,
+    files.router,
+    addresses.router,
+    quotes.router,
+    requests.router,
+    offers.router,
+    jobs.router,
+    track_points.router,
+    threads.router,
+    safety_events.router,
+    shares.router,
+    reports.router,
+    providers.router,
+    documents.router,
+    vehicles.router,
+    earnings.router,
+    events.router,
+    socket.router,
+    staff_router,
 )
-router.include_router(system.router)
-router.include_router(auth.router)
-router.include_router(accounts.router)
-router.include_router(saved_addresses.router)
-router.include_router(blocks.router)
-router.include_router(files.router)
-router.include_router(addresses.router)
-router.include_router(quotes.router)
-router.include_router(requests.router)
-router.include_router(offers.router)
-router.include_router(jobs.router)
-router.include_router(track_points.router)
-router.include_router(threads.router)
-router.include_router(safety_events.router)
-router.include_router(shares.router)
-router.include_router(reports.router)
-router.include_router(providers.router)
-router.include_router(documents.router)
-router.include_router(vehicles.router)
-router.include_router(earnings.router)
-router.include_router(events.router)
-router.include_router(socket.router)
-router.include_router(staff_router)
+
+router = APIRouter()
+# FastAPI matches a path again for each level of `include_router`, so the routes are in one list.
+router.routes.extend(route for resource in _RESOURCE_ROUTERS for route in resource.routes)

@@ -1,6 +1,7 @@
 """Base classes and field types that every schema shares."""
 
 from datetime import UTC, datetime
+from functools import cache
 from typing import Annotated, Any, Generic, Self, TypeVar
 
 from pydantic import (
@@ -43,11 +44,16 @@ class OutputModel(BaseModel):
     @classmethod
     def from_object(cls, source: object, **values: object) -> Self:
         """Build the model from `values`, and read the other required fields from `source`."""
-        for name, field in cls.model_fields.items():
-            attribute = str(field.validation_alias or name)
-            if attribute not in values and field.is_required():
+        for attribute in _list_required_attributes(cls):
+            if attribute not in values:
                 values[attribute] = getattr(source, attribute)
         return cls.model_validate(values)
+
+
+@cache
+def _list_required_attributes(model: type[BaseModel]) -> list[str]:
+    fields = model.model_fields.items()
+    return [str(field.validation_alias or name) for name, field in fields if field.is_required()]
 
 
 class Page(OutputModel, Generic[ItemT]):

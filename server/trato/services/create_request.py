@@ -1,6 +1,6 @@
 from datetime import UTC, datetime, timedelta
 
-from sqlalchemy import bindparam, func, select
+from sqlalchemy import bindparam, exists, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from trato.domain.enums import FilePurpose
@@ -21,8 +21,11 @@ MAX_SCHEDULE_LEAD_TIME = timedelta(days=30)
 MAX_OPEN_REQUESTS = 5
 REQUEST_LIMIT = RateLimit("requests_per_customer", 30, timedelta(hours=1))
 
-_COUNT_OPEN_REQUESTS = select(func.count()).where(
-    Request.customer_id == bindparam("customer_id"), REQUEST_IS_OPEN
+_SELECT_PRECONDITIONS = select(
+    exists().where(Request.id == bindparam("request_id")),
+    select(func.count())
+    .where(Request.customer_id == bindparam("customer_id"), REQUEST_IS_OPEN)
+    .scalar_subquery(),
 )
 
 
@@ -32,7 +35,10 @@ async def create_request(
     """Open a request, or return the caller's existing request with `draft.id`."""
     require_complete_profile(user)
     await lock_own_account(session, user)
-    if existing_request := await session.get(Request, draft.id):
+    parameters = {"request_id": draft.id, "customer_id": user.id}
+    is_id_used, open_count = (await session.execute(_SELECT_PRECONDITIONS, parameters)).one()
+    if is_id_used:
+        existing_request = await session.get_one(Request, draft.id)
         if existing_request.customer_id != user.id:
             raise IdConflictError(f"id={draft.id} is already in use")
         return await build_own_request(session, existing_request)
@@ -43,7 +49,7 @@ async def create_request(
         "offeredPrice", draft.offered_price, min_price=quote.min_price, max_price=quote.max_price
     )
     _check_schedule(draft.scheduled_at, now)
-    await _check_limits(session, user)
+    await _check_limits(session, user, open_count)
 
     request = Request(
         id=draft.id,
@@ -87,8 +93,7 @@ def _check_schedule(scheduled_at: datetime | None, now: datetime) -> None:
         )
 
 
-async def _check_limits(session: AsyncSession, user: User) -> None:
-    open_count = (await session.scalars(_COUNT_OPEN_REQUESTS, {"customer_id": user.id})).one()
+async def _check_limits(session: AsyncSession, user: User, open_count: int) -> None:
     if open_count >= MAX_OPEN_REQUESTS:
         raise TooManyOpenRequestsError(
             f"a customer is limited to {MAX_OPEN_REQUESTS} open requests", limit=MAX_OPEN_REQUESTS

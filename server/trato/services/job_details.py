@@ -1,6 +1,8 @@
 """Jobs as their parties see them."""
 
-from sqlalchemy import select
+from functools import cache
+
+from sqlalchemy import Select, bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
@@ -18,20 +20,17 @@ from trato.services.track_points import find_latest_position
 
 async def list_jobs(session: AsyncSession, *, user: User, query: JobQuery) -> JobPage:
     """Return the caller's jobs, newest first."""
-    statement = select(Job).options(joinedload(Job.request))
-    if query.state:
-        statement = statement.where(JOB_IS_OPEN if query.state == "open" else ~JOB_IS_OPEN)
-
     # One index scan per role. An OR of both columns would sort the caller's whole history.
     jobs: list[Job] = []
     has_more = False
-    for role, column in ((Role.CUSTOMER, Job.customer_id), (Role.PROVIDER, Job.provider_id)):
+    for role in (Role.CUSTOMER, Role.PROVIDER):
         if query.role in (None, role):
             role_jobs, role_cursor = await fetch_page(
                 session,
-                statement.where(column == user.id),
+                _build_list_statement(role, query.state),
                 query,
                 sort_key=(Job.assigned_at, Job.id),
+                user_id=user.id,
             )
             jobs += role_jobs
             has_more = has_more or role_cursor is not None or len(jobs) > query.limit
@@ -83,3 +82,12 @@ async def find_provider_position(session: AsyncSession, job: Job) -> Position | 
     if provider.last_seen_at is None:
         return None
     return Position(lat=provider.last_lat, lng=provider.last_lng, at=provider.last_seen_at)
+
+
+@cache
+def _build_list_statement(role: Role, state: str | None) -> Select[Job]:
+    party_id = Job.customer_id if role is Role.CUSTOMER else Job.provider_id
+    statement = select(Job).options(joinedload(Job.request)).where(party_id == bindparam("user_id"))
+    if state:
+        return statement.where(JOB_IS_OPEN if state == "open" else ~JOB_IS_OPEN)
+    return statement

@@ -1,7 +1,7 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from trato.domain.enums import FilePurpose
@@ -21,6 +21,9 @@ from trato.services.threads import get_thread
 MESSAGE_LIMIT = RateLimit("messages_per_user", 60, timedelta(minutes=1))
 MESSAGE_RETENTION = timedelta(days=90)
 
+_SELECT_MESSAGE = select(Message).where(Message.id == bindparam("message_id"))
+_SELECT_MESSAGES = select(Message).where(Message.thread_id == bindparam("thread_id"))
+
 
 async def send_message(
     session: AsyncSession, *, user: User, thread_id: UUID, draft: MessageCreate
@@ -28,7 +31,7 @@ async def send_message(
     """Store a message, or return the caller's existing message with `draft.id`."""
     await lock_own_account(session, user)
     thread = await get_thread(session, user=user, thread_id=thread_id)
-    if existing_message := await session.get(Message, draft.id):
+    if existing_message := await session.scalar(_SELECT_MESSAGE, {"message_id": draft.id}):
         if (existing_message.sender_id, existing_message.thread_id) != (user.id, thread_id):
             raise IdConflictError(f"id={draft.id} is already in use")
         return MessageDetail.from_object(existing_message, job_id=thread.job_id)
@@ -65,9 +68,12 @@ async def fetch_message_page(
     session: AsyncSession, query: PageQuery, *, thread_id: UUID, job_id: UUID | None
 ) -> MessagePage:
     """Return a page of the thread. The caller has checked access."""
-    statement = select(Message).where(Message.thread_id == thread_id)
     messages, next_cursor = await fetch_page(
-        session, statement, query, sort_key=(Message.sent_at, Message.id)
+        session,
+        _SELECT_MESSAGES,
+        query,
+        sort_key=(Message.sent_at, Message.id),
+        thread_id=thread_id,
     )
     items = [MessageDetail.from_object(message, job_id=job_id) for message in messages]
     return MessagePage(items=items, next_cursor=next_cursor)

@@ -23,6 +23,9 @@ _SELECT_OFFER = _SELECT_OFFERS.where(Offer.id == bindparam("offer_id"))
 _LOCK_OFFER = add_row_lock(_SELECT_OFFER, Offer)
 _SELECT_OFFER_DETAILS = _SELECT_OFFERS.options(
     joinedload(Offer.provider).joinedload(ProviderProfile.user), joinedload(Offer.vehicle)
+).where(
+    Offer.request_id == bindparam("request_id"),
+    or_(Request.customer_id == bindparam("user_id"), Offer.provider_id == bindparam("user_id")),
 )
 
 
@@ -30,12 +33,13 @@ async def list_offers(
     session: AsyncSession, *, user: User, request_id: UUID, query: OfferQuery, region: Region
 ) -> OfferPage:
     """Return every offer to the request's customer, and only their own to a provider."""
-    statement = _SELECT_OFFER_DETAILS.where(
-        Offer.request_id == request_id,
-        or_(Request.customer_id == user.id, Offer.provider_id == user.id),
-    )
     offers, next_cursor = await fetch_page(
-        session, statement, query, sort_key=(Offer.created_at, Offer.id)
+        session,
+        _SELECT_OFFER_DETAILS,
+        query,
+        sort_key=(Offer.created_at, Offer.id),
+        request_id=request_id,
+        user_id=user.id,
     )
     if not offers:
         # Raises NotFoundError where the caller may not read the request.

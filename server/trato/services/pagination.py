@@ -3,12 +3,13 @@
 from base64 import urlsafe_b64decode, urlsafe_b64encode
 from collections.abc import Sequence
 from datetime import datetime
-from typing import TypeVar
+from functools import lru_cache
+from typing import Any, TypeVar
 from uuid import UUID
 
 from pydantic import TypeAdapter
 from pydantic_core import to_json
-from sqlalchemy import Select, tuple_
+from sqlalchemy import Select, bindparam, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute
 
@@ -18,6 +19,7 @@ from trato.schemas.pagination import PageQuery
 
 RecordT = TypeVar("RecordT")
 KeyT = TypeVar("KeyT")
+SortKey = tuple[InstrumentedAttribute[datetime], InstrumentedAttribute[UUID]]
 
 _time_key_adapter = TypeAdapter(tuple[Timestamp, UUID])
 
@@ -38,16 +40,34 @@ async def fetch_page(
     statement: Select[RecordT],
     query: PageQuery,
     *,
-    sort_key: tuple[InstrumentedAttribute[datetime], InstrumentedAttribute[UUID]],
+    sort_key: SortKey,
     oldest_first: bool = False,
+    **parameters: object,
 ) -> tuple[Sequence[RecordT], str | None]:
-    """Return one page of `statement`, newest first by default, and the next page's cursor."""
+    """Return one page of `statement`, newest first by default, and the next page's cursor.
+
+    A frequent caller passes a constant `statement` with `parameters`, which saves building it.
+    """
+    parameters["limit"] = query.limit + 1
     if query.cursor:
-        key, last_key = tuple_(*sort_key), decode_cursor(query.cursor, _time_key_adapter)
-        statement = statement.where(key > last_key if oldest_first else key < last_key)
-    order = [column.asc() if oldest_first else column.desc() for column in sort_key]
-    records = (await session.scalars(statement.order_by(*order).limit(query.limit + 1))).all()
+        last_time, last_id = decode_cursor(query.cursor, _time_key_adapter)
+        parameters |= {"last_time": last_time, "last_id": last_id}
+    page_statement = _build_page_statement(
+        statement, sort_key, oldest_first=oldest_first, has_cursor=bool(query.cursor)
+    )
+    records = (await session.scalars(page_statement, parameters)).all()
     if len(records) <= query.limit:
         return records, None
     page = records[: query.limit]
     return page, encode_cursor([getattr(page[-1], column.key) for column in sort_key])
+
+
+@lru_cache
+def _build_page_statement(
+    statement: Select[Any], sort_key: SortKey, *, oldest_first: bool, has_cursor: bool
+) -> Select[Any]:
+    if has_cursor:
+        key, last_key = tuple_(*sort_key), tuple_(bindparam("last_time"), bindparam("last_id"))
+        statement = statement.where(key > last_key if oldest_first else key < last_key)
+    order = [column.asc() if oldest_first else column.desc() for column in sort_key]
+    return statement.order_by(*order).limit(bindparam("limit"))
