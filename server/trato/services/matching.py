@@ -10,6 +10,7 @@ from uuid import UUID
 from sqlalchemy import (
     ColumnElement,
     DateTime,
+    Exists,
     Float,
     and_,
     any_,
@@ -25,6 +26,7 @@ from sqlalchemy.orm import InstrumentedAttribute, aliased
 from trato.domain.eligibility import RIDE_DOCUMENT_TYPES
 from trato.domain.enums import OfferStatus, Service
 from trato.domain.job_transitions import MIN_SCHEDULE_GAP
+from trato.models.base import Base
 from trato.models.blocks import Block
 from trato.models.documents import DOCUMENT_IS_IN_FORCE, Document
 from trato.models.jobs import JOB_IS_ACTIVE, JOB_IS_OPEN, Job
@@ -39,13 +41,20 @@ POSITION_TIMEOUT = timedelta(minutes=5)
 _NOW = bindparam("now", type_=DateTime(timezone=True), callable_=lambda: datetime.now(UTC))
 _ScheduledRequest = aliased(Request)
 
+
+def _build_exists(model: type[Base], *conditions: ColumnElement[bool]) -> Exists:
+    """Return a subquery over `model` that takes its other tables from any enclosing level."""
+    return exists().where(*conditions).correlate_except(model)
+
+
 PICKUP_DISTANCE_KM = Request.pickup_position.op("<->", return_type=Float)(ProviderProfile.position)
 REQUEST_IS_OPEN = and_(REQUEST_HAS_OPEN_STATUS, Request.expires_at > _NOW)
 HAS_RECENT_POSITION = ProviderProfile.last_seen_at > _NOW - POSITION_TIMEOUT
-HAS_ACTIVE_JOB = exists().where(Job.provider_id == ProviderProfile.user_id, JOB_IS_ACTIVE)
+HAS_ACTIVE_JOB = _build_exists(Job, Job.provider_id == ProviderProfile.user_id, JOB_IS_ACTIVE)
 
 # `eligible_services` does not reflect an expiry until the nightly task has run.
-HAS_OVERDUE_DOCUMENT = exists().where(
+HAS_OVERDUE_DOCUMENT = _build_exists(
+    Document,
     Document.provider_id == ProviderProfile.user_id,
     DOCUMENT_IS_IN_FORCE,
     Document.expires_at < bindparam("today"),
@@ -55,7 +64,10 @@ HAS_OVERDUE_DOCUMENT = exists().where(
     ),
 )
 _CAPACITY_KG = (
-    select(Vehicle.capacity_kg).where(Vehicle.id == ProviderProfile.vehicle_id).scalar_subquery()
+    select(Vehicle.capacity_kg)
+    .where(Vehicle.id == ProviderProfile.vehicle_id)
+    .correlate_except(Vehicle)
+    .scalar_subquery()
 )
 _HAS_SCHEDULE_CONFLICT = exists().where(
     Job.provider_id == ProviderProfile.user_id,
@@ -70,8 +82,8 @@ def build_unblocked_condition(
     first_id: InstrumentedAttribute[UUID], second_id: InstrumentedAttribute[UUID]
 ) -> ColumnElement[bool]:
     return and_(
-        ~exists().where(Block.blocker_id == first_id, Block.blocked_id == second_id),
-        ~exists().where(Block.blocker_id == second_id, Block.blocked_id == first_id),
+        ~_build_exists(Block, Block.blocker_id == first_id, Block.blocked_id == second_id),
+        ~_build_exists(Block, Block.blocker_id == second_id, Block.blocked_id == first_id),
     )
 
 

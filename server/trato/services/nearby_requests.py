@@ -5,9 +5,9 @@ from typing import Annotated
 from uuid import UUID
 
 from pydantic import Field, TypeAdapter
-from sqlalchemy import Float, bindparam, select, true
+from sqlalchemy import bindparam, false, func, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import joinedload
+from sqlalchemy.orm import aliased, joinedload
 
 from trato.domain.enums import OfferStatus, RequestStatus, Role
 from trato.errors import NotFoundError
@@ -15,7 +15,7 @@ from trato.models.accounts import User
 from trato.models.jobs import Job
 from trato.models.offers import Offer
 from trato.models.providers import ProviderProfile
-from trato.models.requests import Request
+from trato.models.requests import REQUEST_HAS_OPEN_STATUS, Request
 from trato.realtime.notifications import UserMessage
 from trato.schemas.events import RequestEventData
 from trato.schemas.offers import OfferSummary
@@ -29,23 +29,42 @@ from trato.settings import Region
 
 _offset_adapter: TypeAdapter[int] = TypeAdapter(Annotated[int, Field(ge=0, le=1_000_000)])
 
-_IS_CALLER = ProviderProfile.user_id == bindparam("provider_id")
-_SELECT_CARDS = (
-    select(Request, PICKUP_DISTANCE_KM)
-    .join(ProviderProfile, _IS_CALLER)
-    .options(joinedload(Request.customer))
+_LatestOffer = aliased(
+    Offer,
+    select(Offer)
+    .where(Offer.request_id == Request.id, Offer.provider_id == ProviderProfile.user_id)
+    .order_by(Offer.created_at.desc())
+    .limit(1)
+    .lateral(),
 )
-# The GiST index returns rows nearest first only for a constant operand, hence the subquery.
-_CALLER_POSITION = select(ProviderProfile.position).where(_IS_CALLER).correlate(None)
-_SELECT_NEARBY_CARDS = (
-    _SELECT_CARDS.where(REQUEST_IS_OPEN, IS_MATCH)
-    .order_by(
-        Request.pickup_position.op("<->", return_type=Float)(_CALLER_POSITION.scalar_subquery())
-    )
+_SELECT_CARDS = (
+    select(Request, PICKUP_DISTANCE_KM, _LatestOffer)
+    .select_from(ProviderProfile)
+    .options(joinedload(Request.customer))
+    .where(ProviderProfile.user_id == bindparam("provider_id"))
+)
+# COALESCE makes the rule one opaque filter. The planner otherwise expects a single match, and sorts
+# every open request instead of reading the GiST index nearest first.
+_NEAREST_REQUESTS = (
+    select(Request.id, PICKUP_DISTANCE_KM.label("distance_km"))
+    .where(REQUEST_HAS_OPEN_STATUS, func.coalesce(REQUEST_IS_OPEN & IS_MATCH, false()))
+    .order_by(PICKUP_DISTANCE_KM)
     .offset(bindparam("offset"))
     .limit(bindparam("limit"))
+    .correlate(ProviderProfile)
+    .lateral()
 )
-_SELECT_CARD = _SELECT_CARDS.where(Request.id == bindparam("request_id"), IS_READABLE)
+_SELECT_NEARBY_CARDS = (
+    _SELECT_CARDS.join(_NEAREST_REQUESTS, true())
+    .join(Request, Request.id == _NEAREST_REQUESTS.c.id)
+    .outerjoin(_LatestOffer, true())
+    .order_by(_NEAREST_REQUESTS.c.distance_km)
+)
+_SELECT_CARD = (
+    _SELECT_CARDS.join(Request, Request.id == bindparam("request_id"))
+    .outerjoin(_LatestOffer, true())
+    .where(IS_READABLE)
+)
 _SELECT_MATCHING_PROVIDERS = (
     select(ProviderProfile.user_id, PICKUP_DISTANCE_KM)
     .join_from(Request, ProviderProfile, true())
@@ -53,9 +72,8 @@ _SELECT_MATCHING_PROVIDERS = (
 )
 # Oldest first, so that a dictionary built from the rows keeps the latest offer.
 _SELECT_OFFERS = (
-    select(Offer).where(Offer.request_id.in_(bindparam("request_ids"))).order_by(Offer.created_at)
+    select(Offer).where(Offer.request_id == bindparam("request_id")).order_by(Offer.created_at)
 )
-_SELECT_OWN_OFFERS = _SELECT_OFFERS.where(Offer.provider_id == bindparam("provider_id"))
 
 
 async def list_nearby_requests(
@@ -69,12 +87,8 @@ async def list_nearby_requests(
         _SELECT_NEARBY_CARDS, {**parameters, "offset": offset, "limit": query.limit + 1}
     )
     rows = result.all()
-    offers = await _get_latest_offers(session, user, [request.id for request, _ in rows])
     return RequestPage(
-        items=[
-            _personalize_card(_build_card(request), distance_km, offers.get(request.id))
-            for request, distance_km in rows[: query.limit]
-        ],
+        items=[_build_card(*row) for row in rows[: query.limit]],
         next_cursor=encode_cursor(offset + query.limit) if len(rows) > query.limit else None,
     )
 
@@ -87,9 +101,8 @@ async def get_request_for_provider(
     row = (await session.execute(_SELECT_CARD, parameters)).first()
     if row is None:
         raise NotFoundError(f"request id={request_id} not found")
-    request, distance_km = row
-    offer = (await _get_latest_offers(session, user, [request_id])).get(request_id)
-    card = _personalize_card(_build_card(request), distance_km, offer)
+    request, distance_km, offer = row
+    card = _build_card(request, distance_km, offer)
     if offer and offer.status is OfferStatus.ACCEPTED:
         card.recipient_name = request.recipient_name
         card.job_id = await session.scalar(select(Job.id).where(Job.request_id == request_id))
@@ -113,35 +126,23 @@ async def build_request_messages(
         text = RequestClosedEvent(data=data).model_dump_json()
         return [UserMessage(user_id=user_id, text=text) for user_id in distances]
 
-    offers = await session.scalars(_SELECT_OFFERS, {"request_ids": [request_id]})
+    offers = await session.scalars(_SELECT_OFFERS, {"request_id": request_id})
     offers_by_provider_id = {offer.provider_id: offer for offer in offers}
-    card = _build_card(request)
+    card = _build_card(request, distance_km=None, offer=None)
     messages = []
     for user_id, distance_km in distances.items():
-        own_card = _personalize_card(card, distance_km, offers_by_provider_id.get(user_id))
-        text = RequestNewEvent(data=own_card).model_dump_json()
+        _personalize_card(card, distance_km, offers_by_provider_id.get(user_id))
+        text = RequestNewEvent(data=card).model_dump_json()
         messages.append(UserMessage(user_id=user_id, text=text))
     return messages
 
 
-async def _get_latest_offers(
-    session: AsyncSession, user: User, request_ids: list[UUID]
-) -> dict[UUID, Offer]:
-    parameters = {"provider_id": user.id, "request_ids": request_ids}
-    offers = await session.scalars(_SELECT_OWN_OFFERS, parameters)
-    return {offer.request_id: offer for offer in offers}
+def _build_card(request: Request, distance_km: float | None, offer: Offer | None) -> RequestDetail:
+    card = RequestDetail.from_object(request, recipient_name=None)
+    _personalize_card(card, distance_km, offer)
+    return card
 
 
-def _build_card(request: Request) -> RequestDetail:
-    return RequestDetail.from_object(request, recipient_name=None)
-
-
-def _personalize_card(
-    card: RequestDetail, distance_km: float | None, offer: Offer | None
-) -> RequestDetail:
-    return card.model_copy(
-        update={
-            "pickup_distance_km": None if distance_km is None else round(distance_km, 2),
-            "my_offer": OfferSummary.model_validate(offer) if offer else None,
-        }
-    )
+def _personalize_card(card: RequestDetail, distance_km: float | None, offer: Offer | None) -> None:
+    card.pickup_distance_km = None if distance_km is None else round(distance_km, 2)
+    card.my_offer = OfferSummary.model_validate(offer) if offer else None
