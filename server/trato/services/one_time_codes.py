@@ -56,8 +56,11 @@ async def send_code(
 
     key = _build_code_key(purpose, phone, settings)
     expires_at = datetime.now(UTC) + CODE_LIFETIME
+    # The no-op update locks an existing row, so that retention cannot delete it.
     await session.execute(
-        insert(OneTimeCode).values(key=key, expires_at=expires_at).on_conflict_do_nothing()
+        insert(OneTimeCode)
+        .values(key=key, expires_at=expires_at)
+        .on_conflict_do_update(index_elements=[OneTimeCode.key], set_={"key": key})
     )
     record = await _lock_code(session, key)
 
