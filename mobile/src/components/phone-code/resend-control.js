@@ -1,17 +1,15 @@
 import { useTranslation } from "react-i18next";
 import { toast } from "sonner-native";
 
-import { useSendCode } from "@/api/auth";
-import { AppText } from "@/components/app-text";
-import { Button } from "@/components/button";
 import { formatCountdown } from "@/i18n/formats";
 
+import { AppText } from "../app-text";
+import { Button } from "../button";
 import { useCooldown } from "./use-cooldown";
 
 /** Counts down to when the server allows another code, then offers to send it. */
-export function ResendControl({ phone, initialSeconds, isHidden, onSent }) {
+export function ResendControl({ phone, sendCode, initialSeconds, isHidden, onSent }) {
   const { t } = useTranslation("signIn");
-  const sendCode = useSendCode();
   const [remainingSeconds, startCooldown] = useCooldown(initialSeconds);
 
   async function resendCode() {

@@ -1,0 +1,100 @@
+import Lock from "lucide-react-native/icons/lock";
+import MessageSquareText from "lucide-react-native/icons/message-square-text";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+
+import { useConfig } from "@/api/config";
+import { getErrorMessage } from "@/i18n/error-messages";
+import { formatCountdown } from "@/i18n/formats";
+import { formatPhone } from "@/i18n/phone";
+
+import { CodeInput } from "../code-input";
+import { ErrorBanner } from "../error-banner";
+import { Introduction } from "../introduction";
+import { Screen } from "../screen";
+import { StatusPill } from "../status-pill";
+import { ResendControl } from "./resend-control";
+import { useCooldown } from "./use-cooldown";
+
+const CODE_LENGTH = 6;
+
+/**
+ * Asks for the code that was sent to `phone`, and passes it to the `verifyCode` mutation. The
+ * `sendCode` mutation sends another.
+ */
+export function CodeEntryScreen({ phone, resendAfterSeconds, sendCode, verifyCode, onVerified }) {
+  const { t } = useTranslation("signIn");
+  const { country } = useConfig().data;
+  const [code, setCode] = useState("");
+  const [lockSeconds, startLock] = useCooldown();
+  const isLocked = lockSeconds > 0;
+  const connectionError = verifyCode.error?.isTransient ? verifyCode.error : null;
+  const refusalMessage =
+    verifyCode.error && !connectionError ? getErrorMessage(verifyCode.error) : null;
+
+  function submitCode(completeCode) {
+    verifyCode.mutate(
+      { phone, code: completeCode },
+      { onSuccess: onVerified, onError: handleError }
+    );
+  }
+
+  function handleError(error) {
+    if (error.isTransient) return;
+    setCode("");
+    // The wrong code that starts the lock carries the delay too, not only the 429 after it.
+    if (error.details.retryAfterSeconds) {
+      startLock(error.details.retryAfterSeconds);
+      verifyCode.reset();
+    }
+  }
+
+  function handleChange(newCode) {
+    if (verifyCode.isPending) return;
+    verifyCode.reset();
+    setCode(newCode);
+  }
+
+  return (
+    <Screen hasBackButton>
+      <Introduction
+        icon={MessageSquareText}
+        title={t("codeTitle")}
+        message={t("codeSent", { phone: formatPhone(phone, country) })}
+      />
+      <CodeInput
+        length={CODE_LENGTH}
+        label={t("code")}
+        value={code}
+        onChange={handleChange}
+        onComplete={submitCode}
+        error={isLocked ? t("locked") : refusalMessage}
+        hint={verifyCode.isPending && t("verifying")}
+        editable={!isLocked}
+        autoFocus
+        isSmsCode
+      />
+      <ErrorBanner error={connectionError} onRetry={() => submitCode(code)} />
+      {isLocked && (
+        <StatusPill
+          tone="warning"
+          icon={Lock}
+          label={t("unlockIn", { time: formatCountdown(lockSeconds) })}
+          style={styles.lock}
+        />
+      )}
+      <ResendControl
+        phone={phone}
+        sendCode={sendCode}
+        initialSeconds={resendAfterSeconds}
+        isHidden={isLocked}
+        onSent={() => handleChange("")}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  lock: { alignSelf: "center" }
+});
