@@ -1,27 +1,28 @@
 import { Image } from "expo-image";
-import * as ImagePicker from "expo-image-picker";
+import { CameraType } from "expo-image-picker";
 import Camera from "lucide-react-native/icons/camera";
 import Images from "lucide-react-native/icons/images";
-import { useState } from "react";
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { ActivityIndicator, Linking, StyleSheet, View } from "react-native";
+import { ActivityIndicator, StyleSheet, View } from "react-native";
 
 import { useUploadFile } from "@/api/files";
 import { colors, radii, spacing, tones } from "@/design/tokens";
 
 import { AppText } from "./app-text";
-import { Banner } from "./banner";
 import { Button } from "./button";
+import { CameraDeniedBanner } from "./camera-denied-banner";
 import { ErrorBanner } from "./error-banner";
 import { FieldMessage } from "./field-message";
 import { RemoteImage } from "./remote-image";
 import { Row } from "./row";
+import { UploadProgress } from "./upload-progress";
+import { usePhotoPicker } from "./use-photo-picker";
 
 const PROFILE_PICKER_OPTIONS = {
   allowsEditing: true,
   aspect: [1, 1],
-  cameraType: ImagePicker.CameraType.front
+  cameraType: CameraType.front
 };
 
 /**
@@ -32,23 +33,15 @@ export function PhotoField({ control, name, purpose, label, hint }) {
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control, name });
   const upload = useUploadFile();
-  const [isCameraDenied, setIsCameraDenied] = useState(false);
   const isProfilePhoto = purpose === "profile";
+  const { takePhoto, choosePhoto, isCameraDenied } = usePhotoPicker({
+    onPick: uploadPhoto,
+    options: isProfilePhoto ? PROFILE_PICKER_OPTIONS : {}
+  });
 
   function uploadPhoto(uri) {
     field.onChange(null);
     upload.mutate({ uri, purpose }, { onSuccess: ({ url }) => field.onChange(url) });
-  }
-
-  async function pickPhoto(launchPicker) {
-    const result = await launchPicker(isProfilePhoto ? PROFILE_PICKER_OPTIONS : {});
-    if (!result.canceled) uploadPhoto(result.assets[0].uri);
-  }
-
-  async function takePhoto() {
-    const { granted } = await ImagePicker.requestCameraPermissionsAsync();
-    setIsCameraDenied(!granted);
-    if (granted) await pickPhoto(ImagePicker.launchCameraAsync);
   }
 
   return (
@@ -76,23 +69,17 @@ export function PhotoField({ control, name, purpose, label, hint }) {
             compact
             icon={Images}
             label={t("photo.choose")}
-            onPress={() => pickPhoto(ImagePicker.launchImageLibraryAsync)}
+            onPress={choosePhoto}
           />
         </View>
       </Row>
       {upload.isPending ? (
-        <FieldMessage hint={t("photo.uploading", { percent: Math.round(upload.progress * 100) })} />
+        <UploadProgress fraction={upload.progress} />
       ) : (
         <FieldMessage error={fieldState.error && t(fieldState.error.message)} hint={hint} />
       )}
       <ErrorBanner error={upload.error} onRetry={() => uploadPhoto(upload.variables.uri)} />
-      {isCameraDenied && (
-        <Banner
-          message={t("photo.cameraDenied")}
-          actionLabel={t("openSettings")}
-          onAction={() => Linking.openSettings()}
-        />
-      )}
+      {isCameraDenied && <CameraDeniedBanner />}
     </View>
   );
 }
