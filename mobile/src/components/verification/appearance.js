@@ -16,14 +16,3 @@ export const STAGE_APPEARANCES = {
   renewalDue: { icon: CalendarClock, tone: "warning" },
   suspended: { icon: ShieldOff, tone: "error" }
 };
-
-/** The tone of each state of a checklist item. */
-export const STATE_TONES = {
-  missing: "accent",
-  blocked: "muted",
-  pending: "live",
-  rejected: "error",
-  approved: "success",
-  expiring: "warning",
-  expired: "error"
-};

@@ -5,26 +5,24 @@
  *
  * @typedef {object} ItemFields
  * @property {"missing" | "blocked" | "pending" | "rejected" | "approved" | "expiring" | "expired"} state
+ * @property {boolean} isDone A valid document is in force, whatever the state of its replacement.
  * @property {boolean} isRequired False for a ride document of a provider who offers no rides.
  */
 
-const ITEM_ORDER = [
-  "id_front",
-  "id_back",
-  "face",
-  "messaging_number",
-  "criminal_record",
-  "vehicle",
-  "insurance",
-  "licence",
-  "inspection"
-];
+/** The item types of each section of the checklist. */
+export const SECTIONS = {
+  identity: ["id_front", "id_back", "face", "messaging_number", "criminal_record"],
+  vehicle: ["vehicle", "insurance"],
+  rides: ["licence", "inspection"]
+};
+
+const ITEM_ORDER = Object.values(SECTIONS).flat();
 
 /** The documents that describe the current vehicle. Replacing the vehicle retires them. */
 export const VEHICLE_DOCUMENT_TYPES = ["insurance", "inspection"];
 
-// The states that wait for the provider, most urgent first.
-const ACTIONABLE_STATES = ["expired", "rejected", "expiring", "missing"];
+// The states in which an unfinished item waits for the provider, most urgent first.
+const ACTIONABLE_STATES = ["expired", "rejected", "missing"];
 
 /**
  * Returns the provider's checklist in display order, the item to send next, and the overall stage.
@@ -34,10 +32,12 @@ const ACTIONABLE_STATES = ["expired", "rejected", "expiring", "missing"];
 export function summarizeVerification(provider) {
   const items = listItems(provider);
   const requiredItems = items.filter((item) => item.isRequired);
-  const [nextItem] = ACTIONABLE_STATES.flatMap((state) =>
-    requiredItems.filter((item) => item.state === state)
+  const actionableItems = ACTIONABLE_STATES.flatMap((state) =>
+    requiredItems.filter((item) => !item.isDone && item.state === state)
   );
-  return { items, requiredItems, nextItem, stage: getStage(provider, nextItem) };
+  const itemsToRenew = requiredItems.filter((item) => item.expiresSoon && item.state !== "pending");
+  const nextItem = actionableItems[0] ?? itemsToRenew[0];
+  return { items, requiredItems, itemsToRenew, nextItem, stage: getStage(provider, nextItem) };
 }
 
 /** @param {Item} item */
@@ -52,11 +52,13 @@ function listItems({ checklist, vehicle, services }) {
   const vehicleItem = {
     type: "vehicle",
     state: vehicle ? "approved" : "missing",
+    isDone: Boolean(vehicle),
     isRequired: true
   };
   const documentItems = checklist.map((item) => ({
     ...item,
     state: getDocumentState(item, vehicle),
+    isDone: item.current?.status === "approved",
     isRequired: !item.isForRidesOnly || services.includes("ride")
   }));
   return [vehicleItem, ...documentItems].sort(
@@ -75,6 +77,6 @@ function getStage({ status, services, eligibleServices }, nextItem) {
   if (services.length === 0) return "notStarted";
   if (eligibleServices.length === services.length) return nextItem ? "renewalDue" : "verified";
   if (eligibleServices.length > 0) return "verifiedExceptRides";
-  if (!nextItem) return "inReview";
+  if (!nextItem || nextItem.isDone) return "inReview";
   return nextItem.state === "missing" ? "incomplete" : "actionNeeded";
 }

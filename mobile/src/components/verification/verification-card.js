@@ -7,9 +7,17 @@ import { AppText } from "../app-text";
 import { Card } from "../card";
 import { ListRow } from "../list-row";
 import { Row } from "../row";
-import { STAGE_APPEARANCES, STATE_TONES } from "./appearance";
+import { STAGE_APPEARANCES } from "./appearance";
 
-const UNSENT_STATES = ["missing", "blocked"];
+const SEGMENT_COLORS = {
+  missing: colors.border,
+  blocked: colors.border,
+  pending: tones.live.border,
+  rejected: colors.error,
+  approved: colors.success,
+  expiring: colors.warning,
+  expired: colors.error
+};
 
 /** Shows the stage and progress of a result of `summarizeVerification`, above `children`. */
 export function VerificationCard({ verification: { stage, requiredItems }, children }) {
@@ -29,10 +37,9 @@ export function VerificationCard({ verification: { stage, requiredItems }, child
 /** One segment per item, in the colour of its state. */
 function ChecklistProgress({ items }) {
   const { t } = useTranslation("onboarding", { keyPrefix: "progress" });
-  const countItems = (...states) => items.filter(({ state }) => states.includes(state)).length;
-  const pendingCount = countItems("pending");
+  const pendingCount = items.filter((item) => item.state === "pending").length;
   const label = t(pendingCount > 0 ? "withPending" : "withoutPending", {
-    doneCount: countItems("approved", "expiring"),
+    doneCount: items.filter((item) => item.isDone).length,
     totalCount: items.length,
     pendingCount
   });
@@ -46,7 +53,7 @@ function ChecklistProgress({ items }) {
     >
       <Row gap={spacing.xxs}>
         {items.map(({ type, state }) => (
-          <View key={type} style={[styles.segment, { backgroundColor: getSegmentColor(state) }]} />
+          <View key={type} style={[styles.segment, { backgroundColor: SEGMENT_COLORS[state] }]} />
         ))}
       </Row>
       <AppText variant="label" tone="muted">
@@ -54,10 +61,6 @@ function ChecklistProgress({ items }) {
       </AppText>
     </View>
   );
-}
-
-function getSegmentColor(state) {
-  return UNSENT_STATES.includes(state) ? colors.border : tones[STATE_TONES[state]].color;
 }
 
 const styles = StyleSheet.create({

@@ -13,7 +13,7 @@ import { VerificationCard } from "./verification-card";
 export function VerificationNotice({ provider }) {
   const { t } = useTranslation("onboarding");
   const verification = summarizeVerification(provider);
-  const { stage, requiredItems } = verification;
+  const { stage, itemsToRenew } = verification;
   if (stage === "suspended") return null;
 
   if (provider.eligibleServices.length === 0) {
@@ -28,12 +28,9 @@ export function VerificationNotice({ provider }) {
     );
   }
 
-  const expiringItems = requiredItems.filter(
-    (item) => item.expiresSoon && item.state !== "pending"
-  );
   return (
     <>
-      {expiringItems.map((item) => (
+      {itemsToRenew.map((item) => (
         <Banner
           key={item.type}
           icon={CalendarClock}

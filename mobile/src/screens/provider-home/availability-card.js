@@ -7,6 +7,7 @@ import { Banner } from "@/components/banner";
 import { Card } from "@/components/card";
 import { ListRow } from "@/components/list-row";
 import { LocationPermissionBanner } from "@/components/location-permission-banner";
+import { VerificationNotice } from "@/components/verification/verification-notice";
 import { colors, spacing } from "@/design/tokens";
 import { getErrorMessage } from "@/i18n/error-messages";
 
@@ -59,6 +60,7 @@ export function AvailabilityCard({ provider }) {
           message={error instanceof ApiError ? getErrorMessage(error) : t("positionUnavailable")}
         />
       )}
+      <VerificationNotice provider={provider} />
     </>
   );
 }

@@ -4,6 +4,7 @@ import { buildUser } from "@test/factories";
 import { fakeApi } from "@test/fake-api";
 import { enterText, pressButton } from "@test/interactions";
 import { renderApp } from "@test/render";
+import { buildPendingProvider, buildVerifiedProvider } from "@test/verification-factories";
 
 async function openEditProfile(user = buildUser()) {
   fakeApi.on("PATCH /me", ({ body }) => ({ ...user, ...body }));
@@ -61,4 +62,15 @@ it("warns a provider that a change needs a new face check", async () => {
   await openEditProfile(buildUser({ roles: ["customer", "provider"] }));
 
   expect(await screen.findByText(/face check must be approved again/)).toBeOnTheScreen();
+});
+
+it("shows a provider's new face review after a name change, without an event", async () => {
+  fakeApi.on("GET /provider", buildVerifiedProvider());
+  await openEditProfile(buildUser({ roles: ["customer", "provider"] }));
+  await enterText("Your name", "Lucía Gómez");
+  fakeApi.on("GET /provider", buildPendingProvider({ states: { face: "pending" } }));
+
+  await pressButton("Save");
+
+  expect(await screen.findByText("We're reviewing your documents")).toBeOnTheScreen();
 });

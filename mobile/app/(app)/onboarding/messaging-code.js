@@ -1,0 +1,1 @@
+export { MessagingCodeScreen as default } from "@/screens/onboarding/messaging-code-screen";

@@ -1,0 +1,1 @@
+export { MessagingNumberScreen as default } from "@/screens/onboarding/messaging-number-screen";

@@ -1,0 +1,77 @@
+import dayjs from "dayjs";
+import Images from "lucide-react-native/icons/images";
+import RotateCcw from "lucide-react-native/icons/rotate-ccw";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+
+import { useSubmitDocument } from "@/api/verification";
+import { Button } from "@/components/button";
+import { DateField } from "@/components/date-field";
+import { EditScreen } from "@/components/edit-screen";
+import { FieldMessage } from "@/components/field-message";
+import { Row } from "@/components/row";
+import { UploadProgress } from "@/components/upload-progress";
+import { spacing } from "@/design/tokens";
+
+import { DocumentPhoto } from "./document-photo";
+
+/** Previews the photo, asks for the expiry date where there is one, and sends both. */
+export function ReviewStep({ item, title, shape, form, photoUri, onOpenCamera, onOpenGallery }) {
+  const { t } = useTranslation("onboarding");
+  const submitDocument = useSubmitDocument(item.type);
+  const sourceButtonProps = {
+    variant: "secondary",
+    compact: true,
+    disabled: submitDocument.isPending,
+    style: styles.sourceButton
+  };
+
+  return (
+    <EditScreen
+      title={title}
+      form={form}
+      mutation={submitDocument}
+      submitLabel={t("review.send")}
+      successMessage={t("review.sent")}
+      footerContent={
+        submitDocument.isPending && <UploadProgress fraction={submitDocument.progress} />
+      }
+    >
+      {item.requiresExpiryDate && (
+        <DateField
+          control={form.control}
+          name="expiresAt"
+          label={t("review.expiryDate")}
+          placeholder={t("review.chooseDate")}
+          hint={t("review.expiryHint")}
+          minimumDate={dayjs().startOf("day").toDate()}
+        />
+      )}
+      <DocumentPhoto shape={shape} localUri={photoUri} label={t("review.photo")} />
+      <FieldMessage
+        centered
+        hint={t(shape === "face" ? "review.faceHint" : "review.documentHint")}
+      />
+      <Row wrap gap={spacing.xs}>
+        <Button
+          {...sourceButtonProps}
+          icon={RotateCcw}
+          label={t("review.retake")}
+          onPress={onOpenCamera}
+        />
+        {onOpenGallery && (
+          <Button
+            {...sourceButtonProps}
+            icon={Images}
+            label={t("common:photo.choose")}
+            onPress={onOpenGallery}
+          />
+        )}
+      </Row>
+    </EditScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  sourceButton: { flexGrow: 1 }
+});

@@ -1,0 +1,97 @@
+import CarFront from "lucide-react-native/icons/car-front";
+import Motorbike from "lucide-react-native/icons/motorbike";
+import Truck from "lucide-react-native/icons/truck";
+import Van from "lucide-react-native/icons/van";
+import { useController } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { AppText } from "@/components/app-text";
+import { Chip } from "@/components/chip";
+import { FormTextField } from "@/components/form-text-field";
+import { PhotoField } from "@/components/photo-field";
+import { Row } from "@/components/row";
+import { spacing } from "@/design/tokens";
+
+const KIND_ICONS = { car: CarFront, motorbike: Motorbike, van: Van, truck: Truck };
+
+export function VehicleFields({ form: { control, setFocus } }) {
+  const { t } = useTranslation("onboarding", { keyPrefix: "vehicle" });
+
+  function renderTextField(name, nextName, autoCapitalize = "words") {
+    return (
+      <View style={styles.cell}>
+        <FormTextField
+          control={control}
+          name={name}
+          label={t(name)}
+          autoCapitalize={autoCapitalize}
+          autoComplete="off"
+          autoCorrect={false}
+          returnKeyType="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => setFocus(nextName)}
+        />
+      </View>
+    );
+  }
+
+  return (
+    <>
+      <KindField control={control} />
+      <Row wrap style={styles.textFields}>
+        {renderTextField("make", "model")}
+        {renderTextField("model", "colour")}
+        {renderTextField("colour", "plate", "sentences")}
+        {renderTextField("plate", "capacityKg", "characters")}
+      </Row>
+      <FormTextField
+        control={control}
+        name="capacityKg"
+        label={t("capacity")}
+        hint={t("capacityHint")}
+        suffix={<AppText tone="muted">kg</AppText>}
+        keyboardType="number-pad"
+      />
+      <PhotoField
+        control={control}
+        name="photoUrl"
+        purpose="vehicle"
+        label={t("photo")}
+        hint={t("photoHint")}
+      />
+    </>
+  );
+}
+
+function KindField({ control }) {
+  const { t } = useTranslation("onboarding", { keyPrefix: "vehicle" });
+  const { field } = useController({ control, name: "kind" });
+
+  return (
+    <View style={styles.kindField}>
+      <AppText variant="label" tone="muted">
+        {t("kind")}
+      </AppText>
+      <Row wrap gap={spacing.xs}>
+        {Object.entries(KIND_ICONS).map(([kind, icon]) => (
+          <Chip
+            key={kind}
+            icon={icon}
+            label={t(`kinds.${kind}`)}
+            selected={field.value === kind}
+            onPress={() => field.onChange(kind)}
+            style={styles.cell}
+          />
+        ))}
+      </Row>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  kindField: { gap: spacing.xs },
+  textFields: { alignItems: "flex-start" },
+  // Two cells fit in a row.
+  cell: { flexGrow: 1, flexBasis: "40%" }
+});
