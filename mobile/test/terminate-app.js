@@ -4,6 +4,7 @@ import { queryClient } from "@/api/query-client";
 import { useOutboxStore } from "@/outbox/outbox-store";
 import { useAuthStore } from "@/state/auth-store";
 import { useJobPinStore } from "@/state/job-pin-store";
+import { useMessageDraftStore } from "@/state/message-draft-store";
 import { useRequestDraftStore } from "@/state/request-draft-store";
 import { useRideProgressStore } from "@/state/ride-progress-store";
 import { useRoleStore } from "@/state/role-store";
@@ -11,6 +12,7 @@ import { useRoleStore } from "@/state/role-store";
 const STORES = [
   useAuthStore,
   useJobPinStore,
+  useMessageDraftStore,
   useOutboxStore,
   useRequestDraftStore,
   useRideProgressStore,

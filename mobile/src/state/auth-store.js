@@ -57,7 +57,7 @@ export function subscribeToSessionStart(listener) {
 /** Lets a module in a higher layer clear its own cache on sign-out. */
 export function subscribeToSignOut(listener) {
   return useAuthStore.subscribe((state, previousState) => {
-    if (previousState.token && !state.token) listener(previousState.userId);
+    if (previousState.token && state.status === "signedOut") listener(previousState.userId);
   });
 }
 

@@ -5,13 +5,17 @@ import { Keyboard, StyleSheet } from "react-native";
 
 import { Button } from "@/components/button";
 import { radii, shadows, spacing } from "@/design/tokens";
+import { useCurrentPosition } from "@/location/use-current-position";
 
 import { EmergencySheet } from "./emergency-sheet";
+import { POSITION_REFETCH_INTERVAL_MS } from "./use-emergency-position";
 
 /** @param {{ job: import("@/api/schema").JobDetail }} props */
 export function EmergencyButton({ job }) {
   const { t } = useTranslation("emergency");
   const [isSheetVisible, setIsSheetVisible] = useState(false);
+  // A fix can take several seconds and the sheet waits for none, so one is kept in the cache.
+  useCurrentPosition({ refetchInterval: POSITION_REFETCH_INTERVAL_MS });
 
   function openSheet() {
     // The PIN keypad would cover the sheet.

@@ -3,14 +3,14 @@ import { useProviderPosition } from "@/api/track-points";
 import { hasJobStarted } from "@/components/job/job-route";
 import { useCurrentPosition } from "@/location/use-current-position";
 
-const REFETCH_INTERVAL_MS = 10_000;
+export const POSITION_REFETCH_INTERVAL_MS = 20_000;
 // An older position could send help to the wrong address.
 const MAX_POSITION_AGE_MS = 60_000;
 
 /** Returns a function that gives the user's recent position at once, or null without one. */
 export function useEmergencyPosition(job) {
   const { data: devicePosition, dataUpdatedAt } = useCurrentPosition({
-    refetchInterval: REFETCH_INTERVAL_MS
+    refetchInterval: POSITION_REFETCH_INTERVAL_MS
   });
   const vehiclePosition = useProviderPosition(job);
   const isInVehicle =

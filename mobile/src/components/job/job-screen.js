@@ -1,4 +1,5 @@
 import { Redirect } from "expo-router";
+import { StyleSheet } from "react-native";
 
 import { useAdapters } from "@/adapters";
 import { useProviderPosition } from "@/api/track-points";
@@ -40,9 +41,11 @@ export function JobScreen({ job, footer, children }) {
       <JobStatus job={job} />
       {children}
       <AgreedPrice job={job} />
-      {job.allowedActions.includes("cancel") && <CancelJobButton job={job} />}
       <EndJobButtons job={job} />
-      <ReportButton job={job} />
+      <Row wrap gap={0} style={styles.secondaryActions}>
+        {job.allowedActions.includes("cancel") && <CancelJobButton job={job} />}
+        <ReportButton job={job} />
+      </Row>
     </MapScreen>
   );
 }
@@ -62,3 +65,7 @@ function LiveProviderMarker({ job }) {
   const position = useProviderPosition(job);
   return position && <ProviderMarker position={position} />;
 }
+
+const styles = StyleSheet.create({
+  secondaryActions: { justifyContent: "space-evenly" }
+});

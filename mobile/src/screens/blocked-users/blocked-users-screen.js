@@ -1,15 +1,18 @@
 import { FlashList } from "@shopify/flash-list";
 import Ban from "lucide-react-native/icons/ban";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
 import { useBlockedUsers } from "@/api/blocks";
 import { loadNextPage } from "@/api/paging";
+import { AppText } from "@/components/app-text";
+import { Avatar } from "@/components/avatar";
 import { Card } from "@/components/card";
 import { EmptyState } from "@/components/empty-state";
 import { ListSeparator } from "@/components/list-separator";
 import { PageStatus } from "@/components/page-status";
-import { PersonSummary } from "@/components/person-summary";
 import { QueryState } from "@/components/query-state";
+import { Row } from "@/components/row";
 import { Screen } from "@/components/screen";
 import { UnblockButton } from "@/components/trust/unblock-button";
 import { useBottomInset } from "@/components/use-bottom-inset";
@@ -51,10 +54,18 @@ function BlockedUserCard({ user }) {
   const name = user.name ?? t("deletedUser");
   return (
     <Card>
-      <PersonSummary
-        person={{ ...user, name }}
-        trailing={<UnblockButton userId={user.id} name={name} />}
-      />
+      <Row wrap style={styles.row}>
+        <Avatar name={user.name} photoUrl={user.photoUrl} />
+        <AppText variant="strong" style={styles.name}>
+          {name}
+        </AppText>
+        <UnblockButton userId={user.id} name={name} />
+      </Row>
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { justifyContent: "flex-end", rowGap: 0 },
+  name: { flexGrow: 1, flexShrink: 1, flexBasis: 110 }
+});

@@ -31,7 +31,7 @@ function Chat({ thread }) {
   const { bottom } = useSafeAreaInsets();
   const listRef = useRef(null);
   const { otherParty, isReadOnly } = thread;
-  const otherPartyName = otherParty.name ?? t("job:deletedUser");
+  const otherPartyName = otherParty.name?.split(" ")[0] ?? t("job:deletedUser");
 
   function sendMessage(content) {
     const sentAt = new Date(getServerTime()).toISOString();

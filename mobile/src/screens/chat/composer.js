@@ -9,8 +9,8 @@ import { getFieldStyle, INPUT_APPEARANCE } from "@/components/field-style";
 import { IconButton } from "@/components/icon-button";
 import { Row } from "@/components/row";
 import { colors, gradients, MIN_TOUCH_SIZE, spacing, typography } from "@/design/tokens";
+import { EMPTY_DRAFT, updateMessageDraft, useMessageDraft } from "@/state/message-draft-store";
 
-import { EMPTY_DRAFT, updateMessageDraft, useMessageDraft } from "./draft-store";
 import { AttachedPhoto, PhotoSources } from "./photo-attachment";
 import { QuickReplies } from "./quick-replies";
 

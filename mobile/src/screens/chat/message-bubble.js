@@ -9,7 +9,7 @@ import { Button } from "@/components/button";
 import { ExpandableImage } from "@/components/expandable-image";
 import { FieldMessage } from "@/components/field-message";
 import { Row } from "@/components/row";
-import { colors, iconSizes, radii, spacing, tones } from "@/design/tokens";
+import { colors, gradients, iconSizes, radii, spacing, tones } from "@/design/tokens";
 import { getErrorMessage } from "@/i18n/error-messages";
 import { formatDay, formatTime } from "@/i18n/formats";
 import { discardEntry, retryEntry } from "@/outbox/outbox";
@@ -109,17 +109,16 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.sm,
     paddingVertical: spacing.xs,
     borderRadius: radii.md,
-    borderWidth: 1
+    borderWidth: 1,
+    borderColor: colors.border
   },
   own: {
     borderBottomRightRadius: spacing.xxs,
-    backgroundColor: tones.accent.fill,
-    borderColor: tones.accent.border
+    backgroundColor: `${gradients.primary[0]}59`
   },
   other: {
     borderBottomLeftRadius: spacing.xxs,
-    backgroundColor: colors.card,
-    borderColor: colors.border
+    backgroundColor: colors.card
   },
   photoBubble: { width: 240 },
   photo: {

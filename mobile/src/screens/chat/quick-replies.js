@@ -1,13 +1,17 @@
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet } from "react-native";
 
+import { useOpenJobs } from "@/api/jobs";
 import { Chip } from "@/components/chip";
 import { spacing } from "@/design/tokens";
 
-/** One-tap messages for the user's role, before or after an offer is accepted. */
+/** One-tap messages for the user's role and the thread's phase. */
 export function QuickReplies({ thread, onSelect }) {
   const { t } = useTranslation("chat", { keyPrefix: "quickReplies" });
-  const replies = t(`${thread.jobId ? "job" : "request"}.${thread.role}`, { returnObjects: true });
+  const { data: openJobs } = useOpenJobs(thread.role);
+  if (!openJobs) return null;
+
+  const replies = t(`${getThreadPhase(thread, openJobs)}.${thread.role}`, { returnObjects: true });
 
   return (
     <ScrollView
@@ -22,6 +26,13 @@ export function QuickReplies({ thread, onSelect }) {
       ))}
     </ScrollView>
   );
+}
+
+function getThreadPhase({ jobId }, openJobs) {
+  if (!jobId) return "offer";
+  const job = openJobs.find(({ id }) => id === jobId);
+  if (!job) return "closed";
+  return job.isActive ? "active" : "scheduled";
 }
 
 const styles = StyleSheet.create({

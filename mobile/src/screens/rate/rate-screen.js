@@ -5,6 +5,7 @@ import { useJobPhase } from "@/components/job/job-phase";
 import { useOtherParty } from "@/components/job/use-other-party";
 import { OutcomeScreen } from "@/components/outcome-screen";
 import { QueryScreen } from "@/components/query-screen";
+import { ReportButton } from "@/components/trust/report-button";
 import { useServiceTranslation } from "@/components/use-service-translation";
 
 import { HelpActions } from "./help-actions";
@@ -29,6 +30,7 @@ function JobRating({ job }) {
   return (
     <OutcomeScreen icon={icon} tone={tone} title={label} message={message}>
       <HelpActions job={job} />
+      <ReportButton job={job} />
     </OutcomeScreen>
   );
 }

@@ -13,6 +13,7 @@ import { useJobPhase } from "@/components/job/job-phase";
 import { useOtherParty } from "@/components/job/use-other-party";
 import { navigateHome } from "@/components/navigate-home";
 import { Screen } from "@/components/screen";
+import { ReportButton } from "@/components/trust/report-button";
 import { useServiceTranslation } from "@/components/use-service-translation";
 import { spacing } from "@/design/tokens";
 
@@ -48,7 +49,12 @@ export function RatingForm({ job }) {
     <Screen
       title={title}
       headerAction={<Button variant="text" label={t("skip")} onPress={navigateHome} />}
-      footer={<Button label={t("submit")} onPress={handleSubmit(submitRating)} />}
+      footer={
+        <>
+          <HelpActions job={job} />
+          <Button label={t("submit")} onPress={handleSubmit(submitRating)} />
+        </>
+      }
     >
       <OutcomeCard job={job} />
       <View style={styles.question}>
@@ -63,7 +69,7 @@ export function RatingForm({ job }) {
         />
       </View>
       <FormTextField control={control} name="comment" label={t("comment")} multiline />
-      <HelpActions job={job} />
+      <ReportButton job={job} />
     </Screen>
   );
 }

@@ -175,3 +175,31 @@ describe("the request", () => {
     expect(screen).toHavePathname("/requests/new");
   });
 });
+
+it.each([
+  ["Chat with Ana", `/threads/${ANA_OFFER.threadId}`],
+  [/132 trips/, `/offers/${ANA_OFFER.id}/provider`]
+])(
+  "opens the screen behind the %s button of an offer card",
+  async (buttonName, expectedPathname) => {
+    await renderOffers({ offers: [ANA_OFFER] });
+
+    await pressButton(buttonName);
+
+    expect(screen).toHavePathname(expectedPathname);
+  }
+);
+
+it("shows neither a countdown nor an ETA for a request scheduled tomorrow", async () => {
+  const scheduledAt = buildTimestamp(24 * 60 * 60);
+
+  await renderOffers({
+    offers: [ANA_OFFER],
+    service: "freight",
+    scheduledAt,
+    expiresAt: scheduledAt
+  });
+
+  await screen.findByText("Ana");
+  expect(screen.queryAllByText(/ (left|away)$/)).toEqual([]);
+});

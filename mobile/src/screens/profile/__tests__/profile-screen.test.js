@@ -37,3 +37,16 @@ it("returns to Sign-in after a confirmed sign-out", async () => {
 
   expect(await screen.findByRole("button", { name: "Send code" })).toBeOnTheScreen();
 });
+
+it.each([
+  [/Saved addresses/, "/profile/saved-addresses"],
+  [/Verification/, "/onboarding"],
+  [/Blocked users/, "/profile/blocked-users"],
+  [/Delete account/, "/profile/delete-account"]
+])("leads from the %s row to %s", async (rowName, expectedPathname) => {
+  await renderApp({ url: "/profile", role: "provider" });
+
+  await pressButton(rowName);
+
+  expect(screen).toHavePathname(expectedPathname);
+});

@@ -1,7 +1,8 @@
 import { screen, waitFor } from "@testing-library/react-native";
+import { Linking } from "react-native";
 
 import { RateScreen } from "@/screens/rate/rate-screen";
-import { buildJob } from "@test/factories";
+import { buildJob, buildRequest } from "@test/factories";
 import { fakeApi } from "@test/fake-api";
 import { enterText, pressButton, pressElement } from "@test/interactions";
 import { renderScreen } from "@test/render";
@@ -62,3 +63,30 @@ it("says that the rating period has ended", async () => {
 
   expect(await screen.findByText("This trip can no longer be rated.")).toBeOnTheScreen();
 });
+
+it.each([
+  ["ride", null, "Trip completed"],
+  ["parcel", null, "Delivered"],
+  ["parcel", "undeliverable", "Undeliverable"]
+])("titles a %s with outcome=%s as %j", async (service, outcome, expectedTitle) => {
+  await renderRate({ request: buildRequest({ service }), outcome });
+
+  expect(await screen.findByRole("header", { name: expectedTitle })).toBeOnTheScreen();
+});
+
+it("shows why a job failed", async () => {
+  await renderRate({ outcome: "ended_early", outcomeReason: "Flat tyre" });
+
+  expect(await screen.findByText("Reason: Flat tyre")).toBeOnTheScreen();
+});
+
+it.each([[["rate"]], [[]]])(
+  "keeps the emergency call with allowedActions=%j",
+  async (allowedActions) => {
+    await renderRate({ allowedActions });
+
+    await pressButton("Call emergency");
+
+    expect(Linking.openURL).toHaveBeenCalledWith("tel:911");
+  }
+);

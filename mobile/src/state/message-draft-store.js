@@ -5,16 +5,16 @@ import { subscribeToSignOut } from "@/state/auth-store";
 export const EMPTY_DRAFT = { text: "", photoUri: null };
 
 /** The message being composed in each thread, by thread id. It outlives the screen. */
-const useDraftStore = create(() => ({}));
+export const useMessageDraftStore = create(() => ({}));
 
-subscribeToSignOut(() => useDraftStore.setState({}, true));
+subscribeToSignOut(() => useMessageDraftStore.setState({}, true));
 
 export function useMessageDraft(threadId) {
-  return useDraftStore((drafts) => drafts[threadId] ?? EMPTY_DRAFT);
+  return useMessageDraftStore((drafts) => drafts[threadId] ?? EMPTY_DRAFT);
 }
 
 export function updateMessageDraft(threadId, fields) {
-  useDraftStore.setState((drafts) => ({
+  useMessageDraftStore.setState((drafts) => ({
     [threadId]: { ...EMPTY_DRAFT, ...drafts[threadId], ...fields }
   }));
 }
