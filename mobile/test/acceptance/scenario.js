@@ -7,6 +7,8 @@ import { ELLAURI_350, TEATRO_SOLIS } from "@test/factories";
 import { createFakeLocation } from "@test/fake-adapters";
 import { renderApp } from "@test/render";
 
+import { httpAdapter } from "./app-network";
+
 const KM_PER_DEGREE_OF_LATITUDE = 111.195;
 
 export const OFFERED_PRICE = 25000;
@@ -14,6 +16,7 @@ export const OFFERED_PRICE = 25000;
 /** Returns an axios instance that resolves to response bodies. */
 export function createClient(token) {
   const client = create({
+    adapter: httpAdapter,
     baseURL: process.env.EXPO_PUBLIC_API_URL,
     headers: token ? { Authorization: `Bearer ${token}` } : {}
   });

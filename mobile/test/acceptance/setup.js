@@ -3,6 +3,7 @@ import { Agent } from "node:http";
 import { configure } from "@testing-library/react-native";
 import axios from "axios";
 
+import { appNetwork, sendAppRequest } from "./app-network";
 import { NodeWebSocket } from "./node-web-socket";
 
 configure({ asyncUtilTimeout: 15_000 });
@@ -10,3 +11,8 @@ global.WebSocket = NodeWebSocket;
 
 // Compiling a module can block Jest for longer than the server keeps an idle connection open.
 axios.defaults.httpAgent = new Agent({ keepAlive: false });
+axios.defaults.adapter = sendAppRequest;
+
+beforeEach(() => {
+  appNetwork.state = "online";
+});
