@@ -5,6 +5,7 @@ import CircleX from "lucide-react-native/icons/circle-x";
 import Navigation from "lucide-react-native/icons/navigation";
 import PackageX from "lucide-react-native/icons/package-x";
 
+import { isShipment } from "@/components/services";
 import { useServiceTranslation } from "@/components/use-service-translation";
 
 const ACTIVE_APPEARANCE = { tone: "live", icon: Navigation };
@@ -19,6 +20,12 @@ const PHASE_APPEARANCES = {
 /** Whether `job` is scheduled and its provider has not set off. */
 export function isJobUpcoming(job) {
   return job.status === "assigned" && !job.isActive;
+}
+
+/** Whether the provider is driving. A started shipment is still being loaded at the pickup. */
+export function isProviderEnRoute(job) {
+  const isLoading = job.status === "started" && isShipment(job.request);
+  return job.isActive && job.status !== "arrived" && !isLoading;
 }
 
 export function isJobClosed(job) {

@@ -8,7 +8,7 @@ import { useServiceTranslation } from "@/components/use-service-translation";
 import { spacing } from "@/design/tokens";
 
 import { JobEta } from "./job-eta";
-import { getJobPhase } from "./job-phase";
+import { getJobPhase, isProviderEnRoute } from "./job-phase";
 import { useOtherParty } from "./use-other-party";
 
 /** The heading of an open job, beside its scheduled time or its ETA. */
@@ -25,7 +25,7 @@ export function JobStatus({ job }) {
         {title}
       </AppText>
       {phase === "scheduled" && <SchedulePill request={job.request} />}
-      {job.isActive && phase !== "arrived" && <JobEta job={job} />}
+      {isProviderEnRoute(job) && <JobEta job={job} />}
     </Row>
   );
 }

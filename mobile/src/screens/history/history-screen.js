@@ -1,18 +1,19 @@
 import { router } from "expo-router";
 import History from "lucide-react-native/icons/history";
 import { useTranslation } from "react-i18next";
-import { ActivityIndicator, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { useJobHistory, useOpenJobs } from "@/api/jobs";
+import { loadNextPage } from "@/api/paging";
 import { AppText } from "@/components/app-text";
 import { Button } from "@/components/button";
 import { EmptyState } from "@/components/empty-state";
-import { ErrorBanner } from "@/components/error-banner";
 import { JobCard } from "@/components/job/job-card";
+import { PageStatus } from "@/components/page-status";
 import { QueryState } from "@/components/query-state";
 import { Screen } from "@/components/screen";
 import { TabList } from "@/components/tab-list";
-import { colors, spacing } from "@/design/tokens";
+import { spacing } from "@/design/tokens";
 import { useRoleStore } from "@/state/role-store";
 
 export function HistoryScreen() {
@@ -38,11 +39,7 @@ export function HistoryScreen() {
 
 function JobList({ openJobs, historyQuery }) {
   const { t } = useTranslation("history");
-  const { data: closedJobs, hasNextPage, isFetchingNextPage, isFetchNextPageError } = historyQuery;
-
-  function handleEndReached() {
-    if (hasNextPage && !isFetchingNextPage && !isFetchNextPageError) historyQuery.fetchNextPage();
-  }
+  const closedJobs = historyQuery.data;
 
   return (
     <TabList
@@ -59,10 +56,10 @@ function JobList({ openJobs, historyQuery }) {
           </View>
         ) : null
       }
-      ListFooterComponent={<NextPageState query={historyQuery} />}
+      ListFooterComponent={<PageStatus query={historyQuery} />}
       // A job that closes is inserted at the top, where it must come into view.
       maintainVisibleContentPosition={{ disabled: true }}
-      onEndReached={handleEndReached}
+      onEndReached={() => loadNextPage(historyQuery)}
       onRefresh={() => historyQuery.refetch({ throwOnError: true })}
     />
   );
@@ -73,21 +70,6 @@ function SectionTitle({ title }) {
     <AppText accessibilityRole="header" variant="label" tone="muted">
       {title}
     </AppText>
-  );
-}
-
-function NextPageState({ query }) {
-  const { t } = useTranslation();
-  if (!query.hasNextPage) return null;
-
-  return (
-    <View style={styles.footer}>
-      {query.isFetchNextPageError ? (
-        <ErrorBanner error={query.error} onRetry={() => query.fetchNextPage()} />
-      ) : (
-        <ActivityIndicator accessibilityLabel={t("loading")} color={colors.live} />
-      )}
-    </View>
   );
 }
 
@@ -105,6 +87,5 @@ function openJobDetail(job) {
 }
 
 const styles = StyleSheet.create({
-  header: { gap: spacing.sm, paddingBottom: spacing.sm },
-  footer: { paddingTop: spacing.md }
+  header: { gap: spacing.sm, paddingBottom: spacing.sm }
 });

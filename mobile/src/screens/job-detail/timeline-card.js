@@ -12,6 +12,7 @@ import { IconCircle } from "@/components/icon-circle";
 import { hasJobFailed } from "@/components/job/job-phase";
 import { useCancellationText } from "@/components/job/use-cancellation-text";
 import { Row } from "@/components/row";
+import { SchedulePill } from "@/components/shipment/shipment-pills";
 import { colors, radii, spacing } from "@/design/tokens";
 import { formatDateTime, formatTime } from "@/i18n/formats";
 
@@ -26,6 +27,11 @@ export function TimelineCard({ job }) {
 
   return (
     <Card>
+      {job.request.scheduledAt && (
+        <Row>
+          <SchedulePill request={job.request} />
+        </Row>
+      )}
       <View>
         {steps.map((step, index) => (
           <TimelineStep

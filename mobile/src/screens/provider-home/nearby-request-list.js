@@ -32,8 +32,8 @@ export function NearbyRequestList({ provider }) {
       ListHeaderComponent={
         <View style={styles.header}>
           <AvailabilityCard provider={provider} />
-          <UpcomingJobs />
           <ServiceChips provider={provider} />
+          <UpcomingJobs />
         </View>
       }
       ListEmptyComponent={

@@ -1,7 +1,7 @@
 import { useKeepAwake } from "expo-keep-awake";
 import { useTranslation } from "react-i18next";
 
-import { isJobUpcoming } from "@/components/job/job-phase";
+import { isJobUpcoming, isProviderEnRoute } from "@/components/job/job-phase";
 import { hasJobStarted } from "@/components/job/job-route";
 import { JobScreen } from "@/components/job/job-screen";
 import { TimelineButton } from "@/components/job/timeline-button";
@@ -26,7 +26,7 @@ export function ProviderJobScreen({ job }) {
     <JobScreen job={job} footer={<NextAction job={job} />}>
       <LocationPermissionBanner message={t("locationNeeded")} />
       {isJobUpcoming(job) && <RouteSummary {...request} />}
-      {job.isActive && job.status !== "arrived" && <NavigationCard job={job} />}
+      {isProviderEnRoute(job) && <NavigationCard job={job} />}
       <ShipmentCard request={request} />
       <PersonSummary person={job.customer} />
       <RequestNotes notes={request.notes} />

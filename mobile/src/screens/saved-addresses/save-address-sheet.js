@@ -55,7 +55,6 @@ export function SaveAddressSheet({ address, location, onClose }) {
           name="name"
           label={t("name.label")}
           placeholder={t("name.placeholder")}
-          autoFocus
           returnKeyType="done"
           onSubmitEditing={submitForm}
         />
