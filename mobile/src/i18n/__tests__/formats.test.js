@@ -1,10 +1,12 @@
 import { i18n } from "@/i18n";
 import {
   formatCountdown,
+  formatDay,
   formatDistance,
   formatDuration,
   formatPrice,
-  formatTime
+  formatTime,
+  formatWeight
 } from "@/i18n/formats";
 import { buildConfig } from "@test/factories";
 
@@ -60,4 +62,25 @@ it.each([
   await i18n.changeLanguage(language);
 
   expect(formatTime(new Date(2027, 0, 15, 14, 30).toISOString())).toBe(expectedText);
+});
+
+it.each([
+  ["en", "2027-01-08", "Today"],
+  ["en", "2027-01-09", "Tomorrow"],
+  ["en", "2027-01-15", "Fri 15 Jan"],
+  ["es", "2027-01-15", "vie. 15 ene"],
+  ["en", "2026-12-15", "15 Dec 2026"]
+])("on 8 January 2027, names a day in %s: %s as %s", async (language, date, expectedText) => {
+  await i18n.changeLanguage(language);
+  jest.useFakeTimers({ now: new Date(2027, 0, 8, 23, 30) });
+
+  expect(formatDay(date)).toBe(expectedText);
+});
+
+it.each([
+  [2.5, "2.5 kg"],
+  [0.125, "0.125 kg"],
+  [1200, "1,200 kg"]
+])("formats %d kg as %s", (weightKg, expectedText) => {
+  expect(formatWeight(weightKg)).toBe(expectedText);
 });

@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { screen, within } from "@testing-library/react-native";
 
 import { buildConfig, buildUser } from "@test/factories";
 import { fakeApi } from "@test/fake-api";
@@ -38,4 +38,15 @@ it("starts after a retry when the server was unreachable", async () => {
   await pressButton("Try again");
 
   expect(await screen.findByRole("button", { name: "Send code" })).toBeOnTheScreen();
+});
+
+it.each([
+  ["customer", ["Home", "History", "Profile"]],
+  ["provider", ["Requests", "History", "Earnings", "Profile"]]
+])("gives a %s the tabs %j", async (role, expectedNames) => {
+  await renderApp({ role });
+
+  const tabs = await screen.findAllByRole("tab");
+
+  expect(tabs.map((tab) => within(tab).getByText(/./).props.children)).toEqual(expectedNames);
 });

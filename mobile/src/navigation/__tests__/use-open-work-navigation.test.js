@@ -1,6 +1,6 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
-import { buildJob, buildPage, buildProvider, buildRequest } from "@test/factories";
+import { buildJob, buildPage, buildProvider, buildRequest, buildTimestamp } from "@test/factories";
 import { fakeApi } from "@test/fake-api";
 import { emitEvent } from "@test/fake-web-socket";
 import { pressButton } from "@test/interactions";
@@ -23,6 +23,15 @@ it("returns a customer to the open request after a restart", async () => {
   await renderApp();
 
   await waitFor(() => expect(screen).toHavePathname("/requests/r1"));
+});
+
+it("stays on Home after a restart when the only open request is scheduled", async () => {
+  fakeApi.on("GET /requests", buildPage([buildRequest({ scheduledAt: buildTimestamp(86400) })]));
+
+  await renderApp();
+
+  await screen.findByText("Waiting for offers");
+  expect(screen).toHavePathname("/");
 });
 
 it.each(["customer", "provider"])(

@@ -129,7 +129,7 @@ describe("the nearby requests", () => {
     fakeApi.on("GET /jobs", buildPage([buildJob({ id: "j1", role: "provider" })]));
     await renderProviderHome({ requests: [buildRequest()] });
 
-    await pressButton("Back to the trip");
+    await pressButton("Back to the job");
 
     expect(screen).toHavePathname("/jobs/j1");
   });

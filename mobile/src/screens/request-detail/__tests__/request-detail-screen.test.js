@@ -27,6 +27,15 @@ async function sendTypedCounteroffer(text) {
   await pressButton("Send counteroffer");
 }
 
+it("shows a shipment's size, weight and photo before an offer", async () => {
+  const shipment = { service: "parcel", sizeClass: "large", weightKg: 12, photoUrl: "/files/box" };
+
+  await renderRequestDetail(shipment);
+
+  expect(screen.getByText("Large · 12 kg")).toBeOnTheScreen();
+  expect(screen.getByRole("button", { name: "View the shipment photo" })).toBeOnTheScreen();
+});
+
 it.each([
   ["Accept at $265", "You offered $265"],
   ["Counteroffer $318, 20% more", "You offered $318"]
