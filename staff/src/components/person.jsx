@@ -1,0 +1,24 @@
+import { UserRound } from "lucide-react";
+
+import { RemoteImage } from "@/components/remote-image";
+import { useRegionFormats } from "@/components/use-region-formats";
+import { formatName } from "@/i18n/formats";
+
+export function Person({ user, detail }) {
+  return (
+    <span className="media">
+      <span className="avatar">
+        <RemoteImage url={user.photoUrl} alt="" fallback={<UserRound />} />
+      </span>
+      <span className="lines">
+        <strong>{formatName(user)}</strong>
+        <span className="caption">{detail}</span>
+      </span>
+    </span>
+  );
+}
+
+export function PhoneLink({ phone }) {
+  const { formatPhone } = useRegionFormats();
+  return phone && <a href={`tel:${phone}`}>{formatPhone(phone)}</a>;
+}

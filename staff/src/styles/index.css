@@ -1,0 +1,10 @@
+@import "./tokens.css";
+@import "./base.css";
+@import "./controls.css";
+@import "./content.css";
+@import "./layout.css";
+@import "./table.css";
+@import "./dialogs.css";
+@import "./details.css";
+@import "./images.css";
+@import "./review.css";
