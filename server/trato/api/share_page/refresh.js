@@ -5,7 +5,9 @@ const LINK_CLOSED_STATUS = 410;
 /** Replaces only the sections that changed, so that focus and text selection survive. */
 function updateSections(html) {
   const main = document.querySelector("main");
-  const newMain = new DOMParser().parseFromString(html, "text/html").querySelector("main");
+  const newDocument = new DOMParser().parseFromString(html, "text/html");
+  const newMain = newDocument.querySelector("main");
+  document.title = newDocument.title;
   if (newMain.children.length !== main.children.length) return main.replaceWith(newMain);
   [...newMain.children].forEach((section, index) => {
     if (!section.isEqualNode(main.children[index])) main.children[index].replaceWith(section);

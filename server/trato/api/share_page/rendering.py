@@ -1,9 +1,9 @@
 import json
 import secrets
-from datetime import timedelta
+from datetime import datetime, timedelta
 from pathlib import Path
 
-from babel.dates import format_timedelta
+from babel.dates import format_time, format_timedelta
 from fastapi.responses import HTMLResponse
 from jinja2 import Environment, FileSystemLoader, StrictUndefined
 
@@ -37,7 +37,11 @@ def render_share_page(
     """Render the live page, or without a `location` the notice for an error `status`."""
 
     def format_age(seconds: int) -> str:
-        return format_timedelta(timedelta(seconds=seconds), threshold=1, locale=language.value)
+        age = timedelta(seconds=max(seconds, 1))
+        return format_timedelta(age, threshold=1, locale=language.value)
+
+    def format_clock_time(timestamp: datetime) -> str:
+        return format_time(timestamp, "short", tzinfo=region.time_zone, locale=language.value)
 
     nonce = secrets.token_urlsafe()
     html = _environment.get_template("page.jinja").render(
@@ -48,6 +52,7 @@ def render_share_page(
         text=_texts[language],
         emergency_number=region.emergency_number,
         format_age=format_age,
+        format_clock_time=format_clock_time,
         nonce=nonce,
     )
     policy = (
