@@ -19,11 +19,11 @@ from trato.settings import CoreSettings, Region, Settings, load_settings
 
 hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
 hypothesis_settings.load_profile("seeded")
+hypothesis_settings.register_profile("thorough", max_examples=2000)
 
 
 def pytest_addoption(parser):
     parser.addoption("--job-count", type=int, default=100, help="jobs of the fault-injection test")
-    parser.addoption("--example-count", type=int, default=10, help="malformed values per field")
 
 
 @pytest.fixture(scope="session")

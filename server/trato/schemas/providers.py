@@ -13,7 +13,7 @@ from trato.schemas.vehicles import VehicleDetail
 
 
 class ProviderUpdate(InputModel):
-    services: set[Service] = Field(min_length=1)
+    services: set[Service] = Field(min_length=1, fail_fast=True)
     radius_km: int = Field(ge=1, le=50)
 
 

@@ -16,7 +16,8 @@ class QuoteInput(InputModel):
     service: Service
     pickup: Coordinates
     dropoff: Coordinates
-    stops: tuple[Coordinates, ...] = Field(default=(), max_length=MAX_STOP_COUNT)
+    # Without fail_fast, each invalid item gets an error, whatever max_length is.
+    stops: tuple[Coordinates, ...] = Field(default=(), max_length=MAX_STOP_COUNT, fail_fast=True)
     weight_kg: Annotated[float, Field(ge=0.001, le=MAX_WEIGHT_KG)] | None = None
 
     @model_validator(mode="after")

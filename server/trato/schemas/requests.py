@@ -27,7 +27,7 @@ class RequestCreate(QuoteInput):
     id: UUID
     pickup: Location
     dropoff: Location
-    stops: tuple[Location, ...] = Field(default=(), max_length=MAX_STOP_COUNT)
+    stops: tuple[Location, ...] = Field(default=(), max_length=MAX_STOP_COUNT, fail_fast=True)
     offered_price: Price
     notes: Annotated[str, constrain_text(min_length=0, max_length=500), MASKED] | None = None
     size_class: SizeClass | None = None
