@@ -37,9 +37,9 @@ def configure_logging(level: LogLevel) -> None:
             processor=renderer, foreign_pre_chain=[*library_processors, *common_processors]
         )
     )
-    # At INFO, uvicorn logs the client address and the path of each socket.
     logging.basicConfig(level=logging.WARNING, handlers=[handler], force=True)
     logging.captureWarnings(True)
+    logging.getLogger("uvicorn.error").addFilter(is_safe_uvicorn_record)
     # APScheduler warns whenever a run lasts longer than its interval, which is harmless.
     logging.getLogger("apscheduler").setLevel(logging.ERROR)
 
@@ -52,6 +52,11 @@ def describe_exception_chain(exc_info: ExcInfo) -> list[dict[str, Any]]:
         descriptions.append(_describe_exception(error))
         error = error.__cause__ or error.__context__
     return descriptions
+
+
+def is_safe_uvicorn_record(record: logging.LogRecord) -> bool:
+    """At INFO, keep only the supervisor's records. Others hold a socket's path and IP address."""
+    return record.levelno > logging.INFO or record.module == "multiprocess"
 
 
 def remove_asyncio_details(_logger: object, _method_name: str, entry: EventDict) -> EventDict:

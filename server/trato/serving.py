@@ -15,6 +15,9 @@ from trato.settings import CommaSeparated, Settings
 
 MAX_SOCKET_MESSAGE_BYTES = 16 * 1024
 SOCKET_WRITE_TIMEOUT_SECONDS = 10
+# A worker answers no ping while it imports. On a busy machine, uvicorn's default of 5 s would
+# kill each new worker before it starts.
+WORKER_PING_TIMEOUT_SECONDS = 40
 
 Port = Annotated[int, Field(ge=1, le=65535)]
 
@@ -77,6 +80,7 @@ def run_workers(factory_path: str, settings: ServingSettings) -> None:
             workers=settings.worker_count,
             forwarded_allow_ips=[str(network) for network in settings.trusted_proxies],
             log_config=None,
-            log_level="warning",
+            log_level=settings.log_level,
+            timeout_worker_healthcheck=WORKER_PING_TIMEOUT_SECONDS,
             **UVICORN_OPTIONS,
         )

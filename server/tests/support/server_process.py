@@ -68,6 +68,7 @@ class ServerProcess:
         pid = self.list_worker_pids()[0]
         os.kill(pid, signal.SIGKILL)
         self._killed_pids.append(pid)
+        return pid
 
 
 @asynccontextmanager

@@ -24,7 +24,7 @@ class TelemetryMiddleware:
     def __init__(self, app: ASGIApp, routes: Sequence[BaseRoute]) -> None:
         self._app = app
         self._templates_by_endpoint = {
-            route.endpoint: route.path for route in iter_route_contexts(routes)
+            route.endpoint: route.path for route in iter_route_contexts(routes) if route.methods
         }
 
     async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
