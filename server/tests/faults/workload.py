@@ -54,13 +54,12 @@ class Workload:
             self.completed_job_count += 1
 
     async def _match_request(self, customer, request):
-        """Concurrent customers select the same providers, so that their accepts compete."""
+        """An idle provider offers on several requests at once, so that their accepts compete."""
         while True:
             for provider_id in self._select_provider_ids():
                 self._record_write(
                     "offers", await post_offer(self._providers[provider_id], request)
                 )
-                self._offer_counts[provider_id] += 1
             offers = get_items(await customer.get(f"/requests/{request['id']}/offers"))
             for offer in (offer for offer in offers if offer["status"] == "pending"):
                 if job := self._record_write("jobs", await post_acceptance(customer, offer)):
@@ -70,7 +69,9 @@ class Workload:
         def get_load(provider_id):
             return self._open_job_counts[provider_id], self._offer_counts[provider_id]
 
-        return sorted(self._providers, key=get_load)[:OFFERS_PER_ROUND]
+        provider_ids = sorted(self._providers, key=get_load)[:OFFERS_PER_ROUND]
+        self._offer_counts.update(provider_ids)
+        return provider_ids
 
     async def _complete_job(self, customer, provider, job):
         self.acknowledged_ids["messages"].add(get_body(await post_message(customer, job))["id"])
