@@ -23,7 +23,8 @@ def create_app(settings: Settings, gateways: Gateways) -> FastAPI:
     app.state.context = AppContext(settings, gateways)
     app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(TelemetryMiddleware, routes=app.routes)
-    app.include_router(router)
+    # FastAPI would match each path twice behind include_router.
+    app.router.routes.extend(router.routes)
     return app
 
 

@@ -7,6 +7,16 @@ from trato.settings import CoreSettings
 
 POOL_TIMEOUT_SECONDS = 10
 
+SESSION_SETTINGS = {
+    "timezone": "UTC",
+    # The request broadcast would reach jit_above_cost at about 12,000 providers.
+    "jit": "off",
+    # These release the row locks of a machine that has lost power.
+    "tcp_keepalives_idle": 10,
+    "tcp_keepalives_interval": 5,
+    "tcp_keepalives_count": 2,
+}
+
 # The timeouts turn an unreachable or silently dropped server into an error.
 CONNECTION_PARAMETERS = {
     "connect_timeout": "5",
@@ -14,9 +24,7 @@ CONNECTION_PARAMETERS = {
     "keepalives_interval": "5",
     "keepalives_count": "2",
     "tcp_user_timeout": "15000",
-    # PostgreSQL's own keepalives release the row locks of a machine that has lost power.
-    "options": "-c timezone=UTC "
-    "-c tcp_keepalives_idle=10 -c tcp_keepalives_interval=5 -c tcp_keepalives_count=2",
+    "options": " ".join(f"-c {name}={value}" for name, value in SESSION_SETTINGS.items()),
 }
 
 # Failures that a retry can fix: a lost connection, a full disk, a deadlock, an exhausted pool.

@@ -13,6 +13,8 @@ from trato.realtime.notifications import Notification
 
 CHANNEL = "trato"
 RECONNECT_DELAY_SECONDS = 1
+# The commits of one interval share a NOTIFY transaction.
+BATCH_DELAY_SECONDS = 0.025
 
 _NOTIFY = select(func.pg_notify(CHANNEL, func.unnest(bindparam("payloads", type_=ARRAY(Text)))))
 _notification_adapter: TypeAdapter[Notification] = TypeAdapter(Notification)
@@ -25,7 +27,9 @@ class NotificationBus:
     def __init__(self, engine: AsyncEngine) -> None:
         self._engine = engine
         self.is_listening = asyncio.Event()
-        self.outgoing = BatchQueue("notifications", self._send_notifications)
+        self.outgoing = BatchQueue(
+            "notifications", self._send_notifications, delay_seconds=BATCH_DELAY_SECONDS
+        )
 
     async def listen_forever(
         self, on_notification: Callable[[Notification], None], on_connect: Callable[[], None]
