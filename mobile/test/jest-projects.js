@@ -16,6 +16,7 @@ function createProjects({ testMatch, setupFile }) {
     preset: `jest-expo/${platform}`,
     rootDir: path.dirname(__dirname),
     resolver: "react-native-worklets/jest/resolver.js",
+    testEnvironment: "<rootDir>/test/environment.js",
     testMatch,
     // Passing a fake immediate to the real clearImmediate, as StatusBar would after a switch back
     // to real timers, stalls Node's immediate queue.
