@@ -1,6 +1,8 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { focusManager } from "@tanstack/react-query";
 import { waitFor } from "@testing-library/react-native";
+import { AxiosError } from "axios";
+import * as fc from "fast-check";
 
 import { configureOutbox, enqueueWrite, flushOutbox, retryEntry } from "@/outbox/outbox";
 import { useOutboxStore } from "@/outbox/outbox-store";
@@ -67,6 +69,29 @@ it("sends a thread's messages once and in order under overlapping flushes", asyn
   await Promise.all([flushOutbox(), flushOutbox()]);
 
   expect(receivedMessages.map(({ text }) => text)).toEqual(["1", "2", "3"]);
+});
+
+it("delivers a thread in order under any sequence of lost calls and responses", async () => {
+  const texts = ["1", "2", "3", "4"];
+  const outcomeSequences = fc.array(fc.constantFrom("delivered", "callLost", "responseLost"));
+
+  await fc.assert(
+    fc.asyncProperty(outcomeSequences, async ([...outcomes]) => {
+      const storedTextsById = new Map();
+      fakeApi.on(MESSAGES_ROUTE, ({ body }) => {
+        const outcome = outcomes.shift() ?? "delivered";
+        if (outcome !== "callLost") storedTextsById.set(body.id, body.text);
+        if (outcome !== "delivered") throw new AxiosError("No response", AxiosError.ERR_NETWORK);
+        return body;
+      });
+
+      await Promise.all(texts.map((text) => enqueueMessage({ text })));
+      while (getEntries().length > 0) await flushOutbox();
+
+      expect([...storedTextsById.values()]).toEqual(texts);
+    }),
+    { seed: 1, numRuns: 30 }
+  );
 });
 
 it.each([
