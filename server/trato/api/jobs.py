@@ -29,7 +29,7 @@ async def list_jobs(
 @router.get("/{job_id}")
 async def get_job(job_id: UUID, session: Session, user: CurrentUser) -> JobDetail:
     job = await jobs.get_job(session, job_id, user=user)
-    return await job_details.build_job_detail(session, job, user)
+    return job_details.build_job_detail(job, user)
 
 
 @router.post("/{job_id}/activate")

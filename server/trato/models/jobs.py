@@ -22,6 +22,7 @@ from trato.models.base import (
 from trato.models.providers import ProviderId, ProviderProfile
 from trato.models.ratings import Rating
 from trato.models.requests import Request
+from trato.models.track_points import build_latest_point_property
 from trato.models.vehicles import Vehicle
 
 SHARE_TOKEN_BYTES = 16
@@ -53,11 +54,11 @@ class Job(Base):
         ),
     )
 
-    id: Mapped[PrimaryKey]
+    id: Mapped[PrimaryKey] = mapped_column()
     request_id: Mapped[UUID] = mapped_column(ForeignKey("requests.id"), unique=True)
     offer_id: Mapped[UUID] = mapped_column(ForeignKey("offers.id"))
-    customer_id: Mapped[UserId]
-    provider_id: Mapped[ProviderId]
+    customer_id: Mapped[UserId] = mapped_column()
+    provider_id: Mapped[ProviderId] = mapped_column()
     vehicle_id: Mapped[UUID] = mapped_column(ForeignKey("vehicles.id"))
     thread_id: Mapped[UUID] = mapped_column(ForeignKey("threads.id"))
     agreed_price: Mapped[Money]
@@ -94,6 +95,9 @@ class Job(Base):
     provider: Mapped[ProviderProfile] = relationship(lazy="raise_on_sql", innerjoin=True)
     vehicle: Mapped[Vehicle] = relationship(lazy="raise_on_sql", innerjoin=True)
     ratings: Mapped[list[Rating]] = relationship(lazy="raise_on_sql")
+
+    latest_provider_point = build_latest_point_property(id, provider_id)
+    latest_customer_point = build_latest_point_property(id, customer_id)
 
     @property
     def is_active(self) -> bool:

@@ -24,6 +24,8 @@ from trato.services.providers import (
 )
 from trato.settings import Region
 
+TIMEOUT_BATCH_SIZE = 100
+
 
 async def set_availability(
     session: AsyncSession, *, user: User, update: AvailabilityUpdate, region: Region
@@ -37,8 +39,12 @@ async def set_availability(
 
 
 async def time_out_providers(session: AsyncSession) -> int:
-    """Set providers offline whose position is too old, and return their count."""
-    statement = select(ProviderProfile).where(ProviderProfile.online, ~HAS_RECENT_POSITION)
+    """Set one batch of the providers with an old position offline, and return its size."""
+    statement = (
+        select(ProviderProfile)
+        .where(ProviderProfile.online, ~HAS_RECENT_POSITION)
+        .limit(TIMEOUT_BATCH_SIZE)
+    )
     result = await session.scalars(add_row_lock(statement, ProviderProfile, skip_locked=True))
     providers = result.all()
     if providers:

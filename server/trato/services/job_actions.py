@@ -69,7 +69,7 @@ async def activate_job(
         is_own_offer = Offer.provider_id == user.id
         await close_offers(session, is_own_offer & IS_UNSCHEDULED, OfferStatus.LAPSED)
         queue_job_update(session, job, actor_id=user.id)
-    return await build_job_detail(session, job, user)
+    return build_job_detail(job, user)
 
 
 async def mark_arrived(session: AsyncSession, *, user: User, job_id: UUID) -> JobDetail:
@@ -88,7 +88,7 @@ async def start_job(
         require_allowed_action(job, user, JobAction.START)
         await verify_pin(session, job, pin, settings)
         set_job_status(session, job, JobStatus.STARTED, actor_id=user.id)
-    return await build_job_detail(session, job, user)
+    return build_job_detail(job, user)
 
 
 async def complete_job(
@@ -97,7 +97,7 @@ async def complete_job(
     await session.execute(_LOCK_JOB_PROVIDER, {"job_id": job_id})
     job = await get_job(session, job_id, user=user, lock=True)
     if job.status is JobStatus.COMPLETED and job.outcome is completion.outcome:
-        return await build_job_detail(session, job, user)
+        return build_job_detail(job, user)
 
     require_allowed_action(job, user, _COMPLETION_ACTIONS[completion.outcome])
     if completion.outcome:
@@ -111,7 +111,7 @@ async def complete_job(
         session, owner=user, url=completion.proof_photo_url, purpose=FilePurpose.PROOF
     )
     set_job_status(session, job, JobStatus.COMPLETED, actor_id=user.id)
-    return await build_job_detail(session, job, user)
+    return build_job_detail(job, user)
 
 
 async def cancel_job(session: AsyncSession, *, user: User, job_id: UUID, reason: str) -> JobDetail:
@@ -121,7 +121,7 @@ async def cancel_job(session: AsyncSession, *, user: User, job_id: UUID, reason:
         job.cancelled_by = user.id
         job.cancel_reason = reason
         set_job_status(session, job, JobStatus.CANCELLED, actor_id=user.id)
-    return await build_job_detail(session, job, user)
+    return build_job_detail(job, user)
 
 
 async def _advance_job(
@@ -131,4 +131,4 @@ async def _advance_job(
     if job.status is not status:
         require_allowed_action(job, user, action)
         set_job_status(session, job, status, actor_id=user.id)
-    return await build_job_detail(session, job, user)
+    return build_job_detail(job, user)

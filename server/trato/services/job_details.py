@@ -15,7 +15,6 @@ from trato.schemas.locations import Position
 from trato.services.jobs import list_allowed_actions
 from trato.services.pagination import encode_cursor, fetch_page
 from trato.services.providers import build_provider_summary
-from trato.services.track_points import find_latest_position
 
 
 async def list_jobs(session: AsyncSession, *, user: User, query: JobQuery) -> JobPage:
@@ -41,7 +40,7 @@ async def list_jobs(session: AsyncSession, *, user: User, query: JobQuery) -> Jo
     )
 
 
-async def build_job_detail(session: AsyncSession, job: Job, user: User) -> JobDetail:
+def build_job_detail(job: Job, user: User) -> JobDetail:
     role = job.get_role(user.id)
     has_recipient = role is Role.CUSTOMER and job.request.service is not Service.RIDE
     return JobDetail.from_object(
@@ -51,7 +50,7 @@ async def build_job_detail(session: AsyncSession, job: Job, user: User) -> JobDe
         vehicle=job.visible_vehicle,
         allowed_actions=list_allowed_actions(job, user),
         timeline=build_timeline(job),
-        provider_position=await find_provider_position(session, job),
+        provider_position=find_provider_position(job),
         pin_attempts_left=0 if job.is_pin_locked else MAX_PIN_ATTEMPTS - job.pin_attempts,
         pin_locked_until=job.pin_locked_until if job.is_pin_locked else None,
         my_rating=job.find_rating(user.id),
@@ -72,12 +71,12 @@ def build_timeline(job: Job) -> list[TimelineEntry]:
     return [TimelineEntry(status=status, at=at) for status, at in times if at]
 
 
-async def find_provider_position(session: AsyncSession, job: Job) -> Position | None:
+def find_provider_position(job: Job) -> Position | None:
     """Return the position during an active job, from the profile until a track point arrives."""
     if not job.is_active:
         return None
-    if position := await find_latest_position(session, job_id=job.id, user_id=job.provider_id):
-        return position
+    if job.latest_provider_point:
+        return Position.model_validate(job.latest_provider_point)
     provider = job.provider
     if provider.last_seen_at is None:
         return None

@@ -5,7 +5,7 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement, bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import joinedload
+from sqlalchemy.orm import joinedload, undefer
 
 from trato.domain.enums import JobAction, JobStatus, Role
 from trato.domain.job_transitions import RATING_WINDOW, list_lifecycle_actions
@@ -22,6 +22,7 @@ JOB_LOAD_OPTIONS = (
     joinedload(Job.customer),
     joinedload(Job.provider).joinedload(ProviderProfile.user),
     joinedload(Job.vehicle),
+    undefer(Job.latest_provider_point),
 )
 _SELECT_JOB = (
     select(Job)

@@ -33,7 +33,7 @@ async def regenerate_pin(
     require_allowed_action(job, user, JobAction.REGENERATE_PIN)
     pin, job.pin_hash = await generate_pin(settings)
     job.pin_version += 1
-    return JobWithPin.from_object(await build_job_detail(session, job, user), pin=pin)
+    return JobWithPin.from_object(build_job_detail(job, user), pin=pin)
 
 
 async def verify_pin(session: AsyncSession, job: Job, pin: str, settings: Settings) -> None:

@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from datetime import UTC, datetime
 from uuid import UUID
 
-from sqlalchemy import bindparam, func, select
+from sqlalchemy import ARRAY, Uuid, any_, bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from trato.domain.enums import OfferStatus, RequestStatus
@@ -25,6 +25,8 @@ from trato.services.pagination import fetch_page
 from trato.services.quotes import require_price_in_range
 from trato.settings import Region
 
+EXPIRY_BATCH_SIZE = 100
+
 _SELECT_OWN_REQUEST = select(Request).where(
     Request.id == bindparam("request_id"), Request.customer_id == bindparam("customer_id")
 )
@@ -35,7 +37,7 @@ _SELECT_PROGRESS = select(
     select(func.count())
     .where(Offer.request_id == Request.id, OFFER_IS_PENDING, REQUEST_IS_OPEN)
     .label("pending_offer_count"),
-).where(Request.id.in_(bindparam("request_ids")))
+).where(Request.id == any_(bindparam("request_ids", type_=ARRAY(Uuid))))
 
 
 async def get_request(
@@ -84,15 +86,18 @@ async def cancel_request(session: AsyncSession, *, user: User, request_id: UUID)
 
 
 async def expire_requests(session: AsyncSession) -> int:
-    """Close the requests that are past `expires_at`, and return their count."""
-    statement = select(Request).where(
-        REQUEST_HAS_OPEN_STATUS, Request.expires_at <= datetime.now(UTC)
+    """Close one batch of the requests that are past `expires_at`, and return its size."""
+    statement = (
+        select(Request)
+        .where(REQUEST_HAS_OPEN_STATUS, Request.expires_at <= datetime.now(UTC))
+        .limit(EXPIRY_BATCH_SIZE)
     )
     requests = (await session.scalars(add_row_lock(statement, Request, skip_locked=True))).all()
     for request in requests:
         close_request(session, request, RequestStatus.EXPIRED)
     request_ids = [request.id for request in requests]
-    await close_offers(session, Offer.request_id.in_(request_ids), OfferStatus.LAPSED)
+    if request_ids:
+        await close_offers(session, Offer.request_id.in_(request_ids), OfferStatus.LAPSED)
     return len(requests)
 
 

@@ -5,6 +5,7 @@ from uuid import UUID
 
 from sqlalchemy import Text, bindparam, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import undefer
 
 from trato.domain.enums import JobStatus, ShareKind
 from trato.errors import LinkClosedError, NotFoundError
@@ -16,7 +17,6 @@ from trato.schemas.shares import SharedLocation
 from trato.services.addresses import find_nearest_address
 from trato.services.job_details import find_provider_position
 from trato.services.jobs import JOB_LOAD_OPTIONS
-from trato.services.track_points import find_latest_position
 
 # Three missed background reports.
 STALE_POSITION_AGE = timedelta(seconds=45)
@@ -26,7 +26,7 @@ MAX_TRAIL_POINTS = 300
 _TOKEN = bindparam("token", type_=Text)
 _SELECT_SHARED_JOB = (
     select(Job)
-    .options(*JOB_LOAD_OPTIONS)
+    .options(*JOB_LOAD_OPTIONS, undefer(Job.latest_customer_point))
     .where(
         or_(
             Job.customer_share_token == _TOKEN,
@@ -56,7 +56,7 @@ async def get_shared_location(session: AsyncSession, *, token: str) -> SharedLoc
         sharer_first_name=_get_first_name(sharer),
         provider_first_name=_get_first_name(job.provider.user),
     )
-    user_id, position = await _choose_position(session, job, kind)
+    user_id, position = _choose_position(job, kind)
     if position:
         address = await find_nearest_address(session, position.lat, position.lng)
         location.lat, location.lng, location.at = position.lat, position.lng, position.at
@@ -68,16 +68,14 @@ async def get_shared_location(session: AsyncSession, *, token: str) -> SharedLoc
     return location
 
 
-async def _choose_position(
-    session: AsyncSession, job: Job, kind: ShareKind
-) -> tuple[UUID, Position | None]:
+def _choose_position(job: Job, kind: ShareKind) -> tuple[UUID, Position | None]:
     """Return the sharer's position, or the provider's where that is missing, or stale and older."""
     if kind is ShareKind.RECIPIENT and job.status is not JobStatus.PICKED_UP:
         return job.provider_id, None
-    provider_position = await find_provider_position(session, job)
-    if kind is ShareKind.CUSTOMER:
-        own = await find_latest_position(session, job_id=job.id, user_id=job.customer_id)
-        if own and not (_is_stale(own) and provider_position and provider_position.at > own.at):
+    provider_position = find_provider_position(job)
+    if kind is ShareKind.CUSTOMER and job.latest_customer_point:
+        own = Position.model_validate(job.latest_customer_point)
+        if not (_is_stale(own) and provider_position and provider_position.at > own.at):
             return job.customer_id, own
     return job.provider_id, provider_position
 

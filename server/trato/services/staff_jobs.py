@@ -39,7 +39,7 @@ async def get_job_detail(session: AsyncSession, *, job_id: UUID) -> StaffJobDeta
     return StaffJobDetail.from_object(
         build_staff_job(job),
         has_incident=await _has_incident(session, job_id),
-        provider_position=await find_provider_position(session, job),
+        provider_position=find_provider_position(job),
     )
 
 

@@ -88,12 +88,6 @@ _UPDATE_PROVIDER_POSITIONS = (
     .values(last_lat=_POINTS.c.lat, last_lng=_POINTS.c.lng, last_seen_at=_POINTS.c.at)
     .execution_options(dml_strategy="core_only")
 )
-_SELECT_LATEST_POINT = (
-    select(TrackPoint.lat, TrackPoint.lng, TrackPoint.at)
-    .where(TrackPoint.job_id == bindparam("job_id"), TrackPoint.user_id == bindparam("user_id"))
-    .order_by(TrackPoint.at.desc())
-    .limit(1)
-)
 
 
 async def store_positions(
@@ -108,14 +102,6 @@ async def store_positions(
         | dict.fromkeys(provider_ids, TrackingMode.AVAILABILITY)
         | dict.fromkeys(tracked_user_ids, TrackingMode.JOB)
     )
-
-
-async def find_latest_position(
-    session: AsyncSession, *, job_id: UUID, user_id: UUID
-) -> Position | None:
-    result = await session.execute(_SELECT_LATEST_POINT, {"job_id": job_id, "user_id": user_id})
-    row = result.first()
-    return Position(lat=row.lat, lng=row.lng, at=row.at) if row else None
 
 
 def _group_positions(reports: Sequence[PositionReport]) -> dict[UUID, list[Position]]:
