@@ -4,6 +4,7 @@ from fastapi import FastAPI
 from pydantic import DirectoryPath
 
 from trato.app import create_app
+from trato.commands.check_schema import require_current_schema
 from trato.gateways import Gateways
 from trato.gateways.dlib_face_matcher import DlibFaceMatcher
 from trato.gateways.file_storage import FileStorage
@@ -33,7 +34,9 @@ def create_production_app() -> FastAPI:
 
 
 def main() -> None:
-    run_workers("trato.main:create_production_app", load_settings(ProductionSettings))
+    settings = load_settings(ProductionSettings)
+    require_current_schema(settings)
+    run_workers("trato.main:create_production_app", settings)
 
 
 if __name__ == "__main__":
