@@ -1,15 +1,11 @@
-import { UserRound } from "lucide-react";
-
-import { RemoteImage } from "@/components/remote-image";
+import { Avatar } from "@/components/avatar";
 import { useRegionFormats } from "@/components/use-region-formats";
 import { formatName } from "@/i18n/formats";
 
 export function Person({ user, detail }) {
   return (
     <span className="media">
-      <span className="avatar">
-        <RemoteImage url={user.photoUrl} alt="" fallback={<UserRound />} />
-      </span>
+      <Avatar photoUrl={user.photoUrl} />
       <span className="lines">
         <strong>{formatName(user)}</strong>
         <span className="caption">{detail}</span>

@@ -132,7 +132,7 @@
   padding: 16px;
 
   > .card {
-    padding: 32px;
+    padding: clamp(16px, 4vw, 32px);
     border-radius: var(--radius-panel);
   }
 
