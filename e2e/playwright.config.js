@@ -2,7 +2,7 @@ const { existsSync } = require("node:fs");
 const path = require("node:path");
 const { defineConfig } = require("@playwright/test");
 
-const { API_URL, PREVIEW_URL } = require("./support/urls");
+const { API_URL, CONSOLE_URL, PREVIEW_URL } = require("./support/urls");
 
 const rootDirectory = path.join(__dirname, "..");
 
@@ -24,7 +24,7 @@ module.exports = defineConfig({
   outputDir: path.join(rootDirectory, "test-results"),
   reporter: "list",
   workers: 1,
-  timeout: 240_000,
+  timeout: 60_000,
   expect: { timeout: 20_000 },
   use: {
     actionTimeout: 30_000,
@@ -37,6 +37,12 @@ module.exports = defineConfig({
       command: "node scripts/python.js -m tests.server",
       env: { PORT: new URL(API_URL).port },
       url: `${API_URL}/health`
+    }),
+    defineServer({
+      command: `npm run build && npm run preview -- --port ${new URL(CONSOLE_URL).port}`,
+      cwd: path.join(rootDirectory, "staff"),
+      env: { PORT: new URL(API_URL).port },
+      url: CONSOLE_URL
     }),
     defineServer({
       command: `npx expo start mobile/dev --localhost --port ${new URL(PREVIEW_URL).port}`,

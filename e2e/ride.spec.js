@@ -15,6 +15,8 @@ async function submitRating(page, starCount) {
 }
 
 test("a customer and a provider negotiate, complete and rate a ride", async ({ browser }) => {
+  // The first page load waits for Metro to bundle the app.
+  test.setTimeout(240_000);
   const customer = await createUser();
   const provider = await createProvider();
   const customerPage = await openPreview(browser, customer);

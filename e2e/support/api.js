@@ -1,14 +1,19 @@
+const { randomUUID } = require("node:crypto");
+const { openAsBlob } = require("node:fs");
+
 const { API_URL } = require("./urls");
 
+const SAMPLE_IMAGE_PATH = require.resolve("../../mobile/assets/icon.png");
+
 /** Calls the test server, as `user` if one is given, and returns the response's JSON. */
-async function callApi(method, path, { user, body } = {}) {
+async function callApi(method, path, { user, body, form } = {}) {
   const response = await fetch(`${API_URL}${path}`, {
     method,
     headers: {
-      "Content-Type": "application/json",
+      ...(body && { "Content-Type": "application/json" }),
       ...(user && { Authorization: `Bearer ${user.token}` })
     },
-    body: body && JSON.stringify(body)
+    body: form ?? JSON.stringify(body)
   });
   const text = await response.text();
   if (!response.ok) throw new Error(`${method} ${path} returned ${response.status}: ${text}`);
@@ -27,4 +32,28 @@ async function fetchLatestCode(phone) {
   return (await callApi("GET", `/test/codes?${new URLSearchParams({ phone })}`)).code;
 }
 
-module.exports = { callApi, createProvider, createUser, fetchLatestCode };
+/** Tests share one database, so a unique name identifies a test's own rows. */
+function generateName(firstName) {
+  return `${firstName} ${randomUUID().replace(/[^a-f]/g, "")}`;
+}
+
+async function uploadImage(user, purpose) {
+  const form = new FormData();
+  form.set("purpose", purpose);
+  form.set("file", await openAsBlob(SAMPLE_IMAGE_PATH), "image.png");
+  return (await callApi("POST", "/files", { user, form })).url;
+}
+
+function backdateRecords(options) {
+  return callApi("POST", "/test/backdate", { body: options });
+}
+
+module.exports = {
+  backdateRecords,
+  callApi,
+  createProvider,
+  createUser,
+  fetchLatestCode,
+  generateName,
+  uploadImage
+};
