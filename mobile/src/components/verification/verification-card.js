@@ -20,14 +20,18 @@ const SEGMENT_COLORS = {
 };
 
 /** Shows the stage and progress of a result of `summarizeVerification`, above `children`. */
-export function VerificationCard({ verification: { stage, requiredItems }, children }) {
-  const { t } = useTranslation("onboarding", { keyPrefix: `stages.${stage}` });
+export function VerificationCard({ verification: { stage, requiredItems, nextItem }, children }) {
+  const { t } = useTranslation("onboarding");
   const { icon, tone } = STAGE_APPEARANCES[stage];
+  const message = t(`stages.${stage}.message`, {
+    context: nextItem?.state,
+    name: nextItem && t(`items.${nextItem.type}.name`)
+  });
   const hasProgress = stage !== "notStarted" && stage !== "suspended";
 
   return (
     <Card tone={tone}>
-      <ListRow icon={icon} tone={tone} title={t("title")} subtitle={t("message")} />
+      <ListRow icon={icon} tone={tone} title={t(`stages.${stage}.title`)} subtitle={message} />
       {hasProgress && <ChecklistProgress items={requiredItems} />}
       {children}
     </Card>

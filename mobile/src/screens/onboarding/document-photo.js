@@ -9,6 +9,6 @@ export function DocumentPhoto({ shape, ...imageProps }) {
 
 const styles = StyleSheet.create({
   card: { width: "100%", aspectRatio: 3 / 2 },
-  page: { width: "64%", aspectRatio: 3 / 4, alignSelf: "center" },
+  page: { width: "60%", aspectRatio: 3 / 4, alignSelf: "center" },
   face: { width: "76%", aspectRatio: 3 / 4, alignSelf: "center" }
 });

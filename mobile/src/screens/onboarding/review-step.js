@@ -48,10 +48,6 @@ export function ReviewStep({ item, title, shape, form, photoUri, onOpenCamera, o
         />
       )}
       <DocumentPhoto shape={shape} localUri={photoUri} label={t("review.photo")} />
-      <FieldMessage
-        centered
-        hint={t(shape === "face" ? "review.faceHint" : "review.documentHint")}
-      />
       <Row wrap gap={spacing.xs}>
         <Button
           {...sourceButtonProps}
@@ -68,6 +64,10 @@ export function ReviewStep({ item, title, shape, form, photoUri, onOpenCamera, o
           />
         )}
       </Row>
+      <FieldMessage
+        centered
+        hint={t(shape === "face" ? "review.faceHint" : "review.documentHint")}
+      />
     </EditScreen>
   );
 }

@@ -41,6 +41,7 @@ export function ServiceChoiceScreen({ provider: { radiusKm } }) {
       hasBackButton
       footer={
         <>
+          <FieldMessage centered error={fieldState.error && t(fieldState.error.message)} />
           <ErrorBanner error={updateProvider.error} />
           <Button
             label={t("common:continue")}
@@ -61,10 +62,7 @@ export function ServiceChoiceScreen({ provider: { radiusKm } }) {
           />
         ))}
       </MenuCard>
-      <FieldMessage
-        error={fieldState.error && t(fieldState.error.message)}
-        hint={t("start.requirements")}
-      />
+      <FieldMessage hint={t("start.requirements")} />
     </Screen>
   );
 }

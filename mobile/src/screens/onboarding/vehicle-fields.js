@@ -38,6 +38,13 @@ export function VehicleFields({ form: { control, setFocus } }) {
 
   return (
     <>
+      <PhotoField
+        control={control}
+        name="photoUrl"
+        purpose="vehicle"
+        label={t("photo")}
+        hint={t("photoHint")}
+      />
       <KindField control={control} />
       <Row wrap style={styles.textFields}>
         {renderTextField("make", "model")}
@@ -52,13 +59,6 @@ export function VehicleFields({ form: { control, setFocus } }) {
         hint={t("capacityHint")}
         suffix={<AppText tone="muted">kg</AppText>}
         keyboardType="number-pad"
-      />
-      <PhotoField
-        control={control}
-        name="photoUrl"
-        purpose="vehicle"
-        label={t("photo")}
-        hint={t("photoHint")}
       />
     </>
   );

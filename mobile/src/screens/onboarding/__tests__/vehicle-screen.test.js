@@ -29,12 +29,12 @@ it("names each missing field of a new vehicle", async () => {
 
   const alerts = await screen.findAllByRole("alert");
   expect(alerts.map((alert) => alert.props.children)).toEqual([
+    "Add a photo of the vehicle.",
     "Enter the make.",
     "Enter the model.",
     "Enter the colour.",
     "Enter the plate's letters and numbers.",
-    "Enter whole kilos, from 1 to 30,000.",
-    "Add a photo of the vehicle."
+    "Enter whole kilos, from 1 to 30,000."
   ]);
 });
 
