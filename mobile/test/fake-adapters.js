@@ -1,4 +1,4 @@
-import { useEffect, useImperativeHandle } from "react";
+import { useEffect, useEffectEvent, useImperativeHandle } from "react";
 import { View } from "react-native";
 
 import { TEATRO_SOLIS } from "./factories";
@@ -73,7 +73,8 @@ export function createFakeCamera({
 } = {}) {
   function Viewfinder({ ref, onReady, ...props }) {
     useImperativeHandle(ref, () => ({ takePhoto }));
-    useEffect(() => void onReady(), [onReady]);
+    const emitReady = useEffectEvent(onReady);
+    useEffect(() => void emitReady(), []);
     return <View {...props} testID="viewfinder" />;
   }
   return { ...createFakePermission(permissionOptions), Viewfinder };
