@@ -1,3 +1,4 @@
+import { Redirect, useLocalSearchParams } from "expo-router";
 import Lock from "lucide-react-native/icons/lock";
 import MessageSquareText from "lucide-react-native/icons/message-square-text";
 import { useState } from "react";
@@ -20,10 +21,18 @@ import { useCooldown } from "./use-cooldown";
 const CODE_LENGTH = 6;
 
 /**
- * Asks for the code that was sent to `phone`, and passes it to the `verifyCode` mutation. The
- * `sendCode` mutation sends another.
+ * Follows PhoneEntryScreen, and passes the typed code to the `verifyCode` mutation. The `sendCode`
+ * mutation sends another. Without the route parameter `phone`, it redirects to `phonePath`.
  */
-export function CodeEntryScreen({ phone, resendAfterSeconds, sendCode, verifyCode, onVerified }) {
+export function CodeEntryScreen({ phonePath, ...formProps }) {
+  const { phone, resendAfterSeconds } = useLocalSearchParams();
+  if (!phone) return <Redirect href={phonePath} />;
+  return (
+    <CodeForm phone={phone} resendAfterSeconds={Number(resendAfterSeconds) || 0} {...formProps} />
+  );
+}
+
+function CodeForm({ phone, resendAfterSeconds, sendCode, verifyCode, onVerified }) {
   const { t } = useTranslation("signIn");
   const { country } = useConfig().data;
   const [code, setCode] = useState("");

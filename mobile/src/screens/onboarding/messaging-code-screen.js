@@ -1,4 +1,4 @@
-import { Redirect, router, useLocalSearchParams } from "expo-router";
+import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { toast } from "sonner-native";
 
@@ -7,10 +7,8 @@ import { CodeEntryScreen } from "@/components/phone-code/code-entry-screen";
 
 export function MessagingCodeScreen() {
   const { t } = useTranslation("onboarding");
-  const { phone, resendAfterSeconds } = useLocalSearchParams();
   const sendCode = useSendMessagingCode();
   const verifyCode = useVerifyMessagingCode();
-  if (!phone) return <Redirect href="/onboarding/messaging-number" />;
 
   function handleVerified() {
     toast.success(t("messaging.success"));
@@ -19,8 +17,7 @@ export function MessagingCodeScreen() {
 
   return (
     <CodeEntryScreen
-      phone={phone}
-      resendAfterSeconds={Number(resendAfterSeconds) || 0}
+      phonePath="/onboarding/messaging-number"
       sendCode={sendCode}
       verifyCode={verifyCode}
       onVerified={handleVerified}
