@@ -15,8 +15,6 @@ from trato.services.messages import MESSAGE_RETENTION
 
 DELETION_BATCH_SIZE = 1000
 
-_ROW_ADDRESS: ColumnClause[str] = column("ctid")
-
 # A row is deleted once the period has passed since the time in the column.
 RETENTION_PERIODS = (
     (TrackPoint.at, timedelta(days=90)),
@@ -42,14 +40,15 @@ async def _delete_batch(
     session: AsyncSession, time_column: InstrumentedAttribute[datetime], *, cutoff: datetime
 ) -> int:
     # DELETE has no LIMIT, so a subquery selects the batch by physical row address.
+    row_address: ColumnClause[str] = column("ctid")
     batch = (
-        select(_ROW_ADDRESS)
+        select(row_address)
         .select_from(time_column.table)
         .where(time_column <= cutoff)
         .order_by(time_column)
         .limit(DELETION_BATCH_SIZE)
         .with_for_update(skip_locked=True)
     )
-    is_in_batch = _ROW_ADDRESS == any_(func.array(batch.scalar_subquery()))
+    is_in_batch = row_address == any_(func.array(batch.scalar_subquery()))
     connection = await session.connection()
     return (await connection.execute(delete(time_column.table).where(is_in_batch))).rowcount
