@@ -1,10 +1,18 @@
 import { StyleSheet, View } from "react-native";
 
+import { DialerButton } from "@/components/emergency/call-emergency-button";
 import { Logo } from "@/components/logo";
 import { QueryState } from "@/components/query-state";
+import { useBottomInset } from "@/components/use-bottom-inset";
+import { spacing } from "@/design/tokens";
 
-/** Continues the splash screen while `query` loads, and offers a retry if it fails. */
+/**
+ * Continues the splash screen while `query` loads. If that fails, it offers a retry and the
+ * emergency call, because the user may be in a job that is not cached.
+ */
 export function LaunchScreen({ query }) {
+  const bottomInset = useBottomInset();
+
   return (
     <View style={styles.screen}>
       <View style={styles.section} />
@@ -12,6 +20,11 @@ export function LaunchScreen({ query }) {
       <View style={[styles.section, query.isError && styles.errorSection]}>
         <QueryState query={query} />
       </View>
+      {query.isError && (
+        <View style={[styles.footer, { marginBottom: bottomInset }]}>
+          <DialerButton />
+        </View>
+      )}
     </View>
   );
 }
@@ -19,5 +32,6 @@ export function LaunchScreen({ query }) {
 const styles = StyleSheet.create({
   screen: { flex: 1, alignItems: "center" },
   section: { flex: 1, alignSelf: "stretch" },
-  errorSection: { flex: 4 }
+  errorSection: { flex: 4 },
+  footer: { alignSelf: "stretch", padding: spacing.md }
 });
