@@ -7,5 +7,7 @@ module.exports = {
   }),
   globalSetup: "./start-server.js",
   globalTeardown: "./stop-server.js",
+  // Jest kills a worker that has not exited in 500 ms, and freeing these tests' heap takes longer.
+  maxWorkers: 1,
   testTimeout: 120_000
 };
