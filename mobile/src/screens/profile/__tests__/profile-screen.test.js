@@ -40,7 +40,7 @@ it("returns to Sign-in after a confirmed sign-out", async () => {
 
 it.each([
   [/Saved addresses/, "/profile/saved-addresses"],
-  [/Verification/, "/onboarding"],
+  [/Documents and vehicle/, "/onboarding"],
   [/Blocked users/, "/profile/blocked-users"],
   [/Delete account/, "/profile/delete-account"]
 ])("leads from the %s row to %s", async (rowName, expectedPathname) => {
