@@ -2,10 +2,12 @@
 
 import asyncio
 import math
+import os
 from concurrent.futures import ProcessPoolExecutor
 from importlib.util import find_spec
-from multiprocessing import get_context
+from multiprocessing import get_context, parent_process
 from pathlib import Path
+from threading import Thread
 
 import dlib
 import numpy as np
@@ -28,7 +30,9 @@ class DlibFaceMatcher:
     async def compare_faces(self, capture_path: Path, id_path: Path) -> FaceMatch:
         # dlib holds the GIL, so a thread would stall the event loop. The process also returns
         # the models' memory when it exits.
-        executor = ProcessPoolExecutor(max_workers=1, mp_context=get_context("spawn"))
+        executor = ProcessPoolExecutor(
+            max_workers=1, mp_context=get_context("spawn"), initializer=exit_with_parent
+        )
         try:
             distance = await asyncio.get_running_loop().run_in_executor(
                 executor, measure_face_distance, self._model_directory, capture_path, id_path
@@ -74,6 +78,17 @@ class FaceEncoder:
 def measure_face_distance(model_directory: Path, *image_paths: Path) -> float | None:
     first, second = map(FaceEncoder(model_directory).encode_face, image_paths)
     return math.dist(first, second) if first and second else None
+
+
+def exit_with_parent() -> None:
+    """End this process when its parent ends. It would otherwise wait forever for another task."""
+
+    def wait_and_exit() -> None:
+        if parent := parent_process():
+            parent.join()
+            os._exit(1)
+
+    Thread(target=wait_and_exit, daemon=True).start()
 
 
 def find_model_directory() -> Path:
