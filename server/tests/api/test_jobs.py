@@ -116,3 +116,15 @@ async def test_list_pages_through_both_roles_newest_first(customer, provider, cl
         ("customer", "assigned"),
         ("provider", "completed"),
     ]
+
+
+async def test_closed_jobs_are_paged_by_closing_time(customer, provider, clients):
+    older_job = await create_job(customer, provider, status="started")
+    newer_job = await create_job(customer, await clients.create_provider(), status="completed")
+    await post_job_action(provider, older_job, "complete")
+
+    page = get_body(await customer.get("/jobs?state=closed&limit=1"))
+    parameters = {"state": "closed", "cursor": page["nextCursor"]}
+    rest = get_items(await customer.get("/jobs", params=parameters))
+
+    assert [job["id"] for job in page["items"] + rest] == [older_job["id"], newer_job["id"]]

@@ -40,7 +40,8 @@ class Job(Base):
     __table_args__ = (
         Index(None, "customer_id", "assigned_at", "id"),
         Index(None, "provider_id", "assigned_at", "id"),
-        Index(None, "provider_id", "closed_at"),
+        Index(None, "customer_id", "closed_at", "id"),
+        Index(None, "provider_id", "closed_at", "id"),
         build_partial_index("ix_jobs_open", "assigned_at", "id", where="closed_at IS NULL"),
         build_partial_index("ix_jobs_open_customer_id", "customer_id", where="closed_at IS NULL"),
         build_partial_index(

@@ -2,7 +2,7 @@ from datetime import datetime
 from typing import Annotated
 from uuid import UUID
 
-from sqlalchemy import ForeignKey
+from sqlalchemy import ForeignKey, Index
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
@@ -24,6 +24,7 @@ ProviderId = Annotated[UUID, mapped_column(ForeignKey("provider_profiles.user_id
 class ProviderProfile(Base):
     __tablename__ = "provider_profiles"
     __table_args__ = (
+        Index(None, "created_at", "user_id"),
         build_partial_index(
             "uq_provider_profiles_online_plate", "online_plate", where="online", unique=True
         ),

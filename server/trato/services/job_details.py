@@ -4,7 +4,7 @@ from functools import cache
 
 from sqlalchemy import Select, bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import joinedload
+from sqlalchemy.orm import joinedload, load_only
 
 from trato.domain.enums import JobStatus, Role, Service
 from trato.domain.job_transitions import MAX_PIN_ATTEMPTS
@@ -13,12 +13,26 @@ from trato.models.jobs import JOB_IS_OPEN, Job
 from trato.schemas.jobs import JobDetail, JobPage, JobQuery, JobSummary, TimelineEntry
 from trato.schemas.locations import Position
 from trato.services.jobs import list_allowed_actions
-from trato.services.pagination import encode_cursor, fetch_page
+from trato.services.pagination import SortKey, encode_cursor, fetch_page, get_sort_values
 from trato.services.providers import build_provider_summary
+
+_LOAD_SUMMARY_COLUMNS = load_only(
+    Job.request_id,
+    Job.offer_id,
+    Job.thread_id,
+    Job.customer_id,
+    Job.status,
+    Job.outcome,
+    Job.agreed_price,
+    Job.assigned_at,
+    Job.activated_at,
+    Job.closed_at,
+)
 
 
 async def list_jobs(session: AsyncSession, *, user: User, query: JobQuery) -> JobPage:
-    """Return the caller's jobs, newest first."""
+    """Return the caller's jobs, newest first. `state=closed` orders them by closing time."""
+    sort_key: SortKey = (Job.closed_at if query.state == "closed" else Job.assigned_at, Job.id)
     # One index scan per role. An OR of both columns would sort the caller's whole history.
     jobs: list[Job] = []
     has_more = False
@@ -28,15 +42,15 @@ async def list_jobs(session: AsyncSession, *, user: User, query: JobQuery) -> Jo
                 session,
                 _build_list_statement(role, query.state),
                 query,
-                sort_key=(Job.assigned_at, Job.id),
+                sort_key=sort_key,
                 user_id=user.id,
             )
             jobs += role_jobs
             has_more = has_more or role_cursor is not None or len(jobs) > query.limit
-    page = sorted(jobs, key=lambda job: (job.assigned_at, job.id), reverse=True)[: query.limit]
+    page = sorted(jobs, key=lambda job: get_sort_values(job, sort_key), reverse=True)[: query.limit]
     return JobPage(
         items=[JobSummary.from_object(job, role=job.get_role(user.id)) for job in page],
-        next_cursor=encode_cursor([page[-1].assigned_at, page[-1].id]) if has_more else None,
+        next_cursor=encode_cursor(get_sort_values(page[-1], sort_key)) if has_more else None,
     )
 
 
@@ -86,7 +100,11 @@ def find_provider_position(job: Job) -> Position | None:
 @cache
 def _build_list_statement(role: Role, state: str | None) -> Select[Job]:
     party_id = Job.customer_id if role is Role.CUSTOMER else Job.provider_id
-    statement = select(Job).options(joinedload(Job.request)).where(party_id == bindparam("user_id"))
+    statement = (
+        select(Job)
+        .options(_LOAD_SUMMARY_COLUMNS, joinedload(Job.request))
+        .where(party_id == bindparam("user_id"))
+    )
     if state:
         return statement.where(JOB_IS_OPEN if state == "open" else ~JOB_IS_OPEN)
     return statement

@@ -19,7 +19,7 @@ from trato.schemas.pagination import PageQuery
 
 RecordT = TypeVar("RecordT")
 KeyT = TypeVar("KeyT")
-SortKey = tuple[InstrumentedAttribute[datetime], InstrumentedAttribute[UUID]]
+SortKey = tuple[InstrumentedAttribute[datetime | None], InstrumentedAttribute[UUID]]
 
 _time_key_adapter = TypeAdapter(tuple[Timestamp, UUID])
 
@@ -59,7 +59,11 @@ async def fetch_page(
     if len(records) <= query.limit:
         return records, None
     page = records[: query.limit]
-    return page, encode_cursor([getattr(page[-1], column.key) for column in sort_key])
+    return page, encode_cursor(get_sort_values(page[-1], sort_key))
+
+
+def get_sort_values(record: object, sort_key: SortKey) -> list[Any]:
+    return [getattr(record, column.key) for column in sort_key]
 
 
 @lru_cache
