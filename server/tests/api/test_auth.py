@@ -173,3 +173,10 @@ async def test_token_expires_after_90_days(customer, clock):
     clock.shift(timedelta(days=90, seconds=1))
 
     assert get_error(await customer.get("/me")) == (401, "unauthenticated")
+
+
+async def test_token_expires_although_its_signature_check_is_cached(customer, clock):
+    await customer.get("/me")
+    clock.shift(timedelta(days=90, seconds=1))
+
+    assert get_error(await customer.get("/me")) == (401, "unauthenticated")

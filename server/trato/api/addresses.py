@@ -2,14 +2,16 @@ from typing import Annotated
 
 from fastapi import APIRouter, Depends, Query
 
-from trato.api.dependencies import CurrentUser, Session, get_principal
+from trato.api.dependencies import CurrentUser, Session, get_current_user
 from trato.errors import NotFoundError
 from trato.schemas.addresses import AddressQuery
 from trato.schemas.base import Page
 from trato.schemas.locations import Coordinates, Location
 from trato.services import address_search, addresses
 
-router = APIRouter(prefix="/addresses", tags=["addresses"], dependencies=[Depends(get_principal)])
+router = APIRouter(
+    prefix="/addresses", tags=["addresses"], dependencies=[Depends(get_current_user)]
+)
 
 
 @router.get("")

@@ -1,10 +1,10 @@
 from fastapi import APIRouter, Depends
 
-from trato.api.dependencies import CurrentRegion, get_principal
+from trato.api.dependencies import CurrentRegion, get_current_user
 from trato.schemas.quotes import Quote, QuoteInput
 from trato.services import quotes
 
-router = APIRouter(prefix="/quotes", tags=["quotes"], dependencies=[Depends(get_principal)])
+router = APIRouter(prefix="/quotes", tags=["quotes"], dependencies=[Depends(get_current_user)])
 
 
 @router.post("")

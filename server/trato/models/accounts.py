@@ -58,3 +58,7 @@ class EmergencyContact(Base):
     sort_index: Mapped[int]
     label: Mapped[str]
     phone: Mapped[str]
+
+
+# Lists load only what the other party sees, because each column of a result costs CPU.
+USER_SUMMARY_COLUMNS = (User.name, User.photo_file_id, User.rating_sum, User.rating_count)

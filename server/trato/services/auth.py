@@ -1,5 +1,6 @@
 from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
+from functools import lru_cache
 from uuid import UUID, uuid4
 
 import jwt
@@ -19,11 +20,16 @@ from trato.settings import Settings
 SIGN_IN_PURPOSE = "sign_in"
 TOKEN_ALGORITHM = "HS256"
 TOKEN_LIFETIME = timedelta(days=90)
+TOKEN_CACHE_SIZE = 10_000
 
 _SELECT_TOKEN_USER = (
     select(User)
     .join(AuthSession)
-    .where(AuthSession.id == bindparam("auth_session_id"), User.auth_sub == bindparam("auth_sub"))
+    .where(
+        AuthSession.id == bindparam("auth_session_id"),
+        User.auth_sub == bindparam("auth_sub"),
+        AuthSession.expires_at > bindparam("now"),
+    )
 )
 
 
@@ -56,19 +62,28 @@ def issue_token(session: AsyncSession, *, user: User, settings: Settings) -> str
 
 
 async def authenticate_token(session: AsyncSession, *, token: str, settings: Settings) -> Principal:
-    try:
-        claims = jwt.decode(token, settings.secret_key.get_secret_value(), [TOKEN_ALGORITHM])
-    except jwt.InvalidTokenError:
-        raise UnauthenticatedError("token is malformed, expired or wrongly signed") from None
-    auth_session_id = UUID(claims["jti"])
-    user = await session.scalar(
-        _SELECT_TOKEN_USER, {"auth_session_id": auth_session_id, "auth_sub": claims["sub"]}
-    )
+    auth_session_id, auth_sub = _decode_token(token, settings.secret_key.get_secret_value())
+    parameters = {
+        "auth_session_id": auth_session_id,
+        "auth_sub": auth_sub,
+        "now": datetime.now(UTC),
+    }
+    user = await session.scalar(_SELECT_TOKEN_USER, parameters)
     if user is None:
-        raise UnauthenticatedError("token is revoked")
+        raise UnauthenticatedError("token is revoked or expired")
     return Principal(user, auth_session_id)
 
 
 async def sign_out(session: AsyncSession, *, principal: Principal) -> None:
     await session.execute(delete(AuthSession).where(AuthSession.id == principal.auth_session_id))
     queue_notification(session, TokenRevocation(user_id=principal.user.id))
+
+
+@lru_cache(maxsize=TOKEN_CACHE_SIZE)
+def _decode_token(token: str, secret_key: str) -> tuple[UUID, str]:
+    """Return the session id and the subject. A cached result may have expired since."""
+    try:
+        claims = jwt.decode(token, secret_key, [TOKEN_ALGORITHM])
+    except jwt.InvalidTokenError:
+        raise UnauthenticatedError("token is malformed, expired or wrongly signed") from None
+    return UUID(claims["jti"]), claims["sub"]

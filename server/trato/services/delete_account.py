@@ -91,7 +91,11 @@ async def _anonymize_requests(session: AsyncSession, user: User) -> None:
             photo_file_id=None,
         )
     )
-    await session.execute(update(Job).where(Job.customer_id == user.id).values(proof_file_id=None))
+    await session.execute(
+        update(Job)
+        .where(Job.customer_id == user.id, Job.proof_file_id.is_not(None))
+        .values(proof_file_id=None)
+    )
 
 
 async def _anonymize_provider(session: AsyncSession, user: User) -> None:
@@ -124,7 +128,9 @@ async def _anonymize_user(session: AsyncSession, user: User) -> None:
         delete(SavedAddress).where(SavedAddress.user_id == user.id),
         delete(Block).where(or_(Block.blocker_id == user.id, Block.blocked_id == user.id)),
         # Free text about the user is likely to name them.
-        update(Rating).where(Rating.to_id == user.id).values(comment=None),
+        update(Rating)
+        .where(Rating.to_id == user.id, Rating.comment.is_not(None))
+        .values(comment=None),
         update(StaffAction).where(StaffAction.user_id == user.id).values(reason=None),
     ):
         await session.execute(statement)

@@ -11,7 +11,7 @@ from sqlalchemy.orm import aliased, joinedload
 
 from trato.domain.enums import OfferStatus, RequestStatus, Role
 from trato.errors import NotFoundError
-from trato.models.accounts import User
+from trato.models.accounts import USER_SUMMARY_COLUMNS, User
 from trato.models.jobs import Job
 from trato.models.offers import Offer
 from trato.models.providers import ProviderProfile
@@ -40,7 +40,7 @@ _LatestOffer = aliased(
 _SELECT_CARDS = (
     select(Request, PICKUP_DISTANCE_KM, _LatestOffer)
     .select_from(ProviderProfile)
-    .options(joinedload(Request.customer))
+    .options(joinedload(Request.customer).load_only(*USER_SUMMARY_COLUMNS))
     .where(ProviderProfile.user_id == bindparam("provider_id"))
 )
 # COALESCE makes the rule one opaque filter. The planner otherwise expects a single match, and sorts

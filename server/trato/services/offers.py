@@ -6,7 +6,7 @@ from sqlalchemy.orm import contains_eager, joinedload
 
 from trato.domain.enums import OfferStatus, Role
 from trato.errors import NotFoundError, OfferClosedError
-from trato.models.accounts import User
+from trato.models.accounts import USER_SUMMARY_COLUMNS, User
 from trato.models.offers import Offer
 from trato.models.providers import ProviderProfile
 from trato.models.requests import Request
@@ -22,7 +22,11 @@ _SELECT_OFFERS = select(Offer).join(Offer.request).options(contains_eager(Offer.
 _SELECT_OFFER = _SELECT_OFFERS.where(Offer.id == bindparam("offer_id"))
 _LOCK_OFFER = add_row_lock(_SELECT_OFFER, Offer)
 _SELECT_OFFER_DETAILS = _SELECT_OFFERS.options(
-    joinedload(Offer.provider).joinedload(ProviderProfile.user), joinedload(Offer.vehicle)
+    joinedload(Offer.provider)
+    .load_only(ProviderProfile.trip_count)
+    .joinedload(ProviderProfile.user)
+    .load_only(*USER_SUMMARY_COLUMNS),
+    joinedload(Offer.vehicle),
 ).where(
     Offer.request_id == bindparam("request_id"),
     or_(Request.customer_id == bindparam("user_id"), Offer.provider_id == bindparam("user_id")),
