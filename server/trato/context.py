@@ -13,10 +13,12 @@ from trato.services.nearby_requests import build_request_messages
 from trato.services.track_points import PositionReport, store_positions
 from trato.settings import Settings
 
-POSITION_BATCH_DELAY_SECONDS = 0.1
+POSITION_BATCH_DELAY_SECONDS = 0.05
 # These operations hold a database connection while they wait, so they must not take the pool.
 MAX_CONCURRENT_UPLOADS = 2
 MAX_CONCURRENT_SMS_SENDS = 3
+# HTTP requests leave these to sockets and queues, which would otherwise wait behind a backlog.
+RESERVED_CONNECTION_COUNT = 2
 
 
 class AppContext:
@@ -34,6 +36,8 @@ class AppContext:
         self.position_reports = BatchQueue(
             "position_reports", self._store_positions, delay_seconds=POSITION_BATCH_DELAY_SECONDS
         )
+        request_connection_count = settings.database_pool_size - RESERVED_CONNECTION_COUNT
+        self.session_semaphore = asyncio.Semaphore(max(1, request_connection_count))
         self.upload_semaphore = asyncio.Semaphore(MAX_CONCURRENT_UPLOADS)
         self.sms_semaphore = asyncio.Semaphore(MAX_CONCURRENT_SMS_SENDS)
 

@@ -10,8 +10,7 @@ from trato.gateways.dlib_face_matcher import DlibFaceMatcher
 from trato.gateways.file_storage import FileStorage
 from trato.gateways.mail import SmtpMailGateway, SmtpSettings
 from trato.gateways.sms import KannelSettings, KannelSmsGateway
-from trato.logs import configure_logging
-from trato.serving import ServingSettings, run_workers
+from trato.serving import ServingSettings, configure_worker, run_workers
 from trato.settings import load_settings
 
 
@@ -23,7 +22,7 @@ class ProductionSettings(ServingSettings):
 
 def create_production_app() -> FastAPI:
     settings = load_settings(ProductionSettings)
-    configure_logging(settings.log_level)
+    configure_worker(settings.log_level)
     gateways = Gateways(
         sms=KannelSmsGateway(settings.kannel),
         file_storage=FileStorage(settings.upload_directory),

@@ -1,5 +1,6 @@
 """How uvicorn runs the application."""
 
+import gc
 from asyncio import TimerHandle
 from contextlib import ExitStack
 from ipaddress import ip_network
@@ -15,6 +16,7 @@ from trato.settings import CommaSeparated, Settings
 
 MAX_SOCKET_MESSAGE_BYTES = 16 * 1024
 SOCKET_WRITE_TIMEOUT_SECONDS = 10
+GC_ALLOCATION_THRESHOLD = 50_000
 # A worker answers no ping while it imports. On a busy machine, uvicorn's default of 5 s would
 # kill each new worker before it starts.
 WORKER_PING_TIMEOUT_SECONDS = 40
@@ -62,10 +64,18 @@ UVICORN_OPTIONS: dict[str, Any] = {
 }
 
 
+def configure_worker(log_level: LogLevel) -> None:
+    """Set up logging and garbage collection, once the application's modules are imported."""
+    configure_logging(log_level)
+    # With the default of 700, a worker with 5,000 sockets often pauses for a full collection.
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
+    gc.freeze()
+
+
 def run_workers(factory_path: str, settings: ServingSettings) -> None:
     """Serve the application that `factory_path` builds in each worker, until SIGTERM or SIGINT.
 
-    A worker is a new interpreter, so the factory must call `configure_logging` too.
+    A worker is a new interpreter, so the factory must call `configure_worker`.
     """
     configure_logging(settings.log_level)
     with ExitStack() as stack:

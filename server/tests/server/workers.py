@@ -4,8 +4,7 @@ from pydantic import DirectoryPath
 
 from dev.gateways import FakeSmsGateway, build_fake_gateways
 from trato.app import create_app
-from trato.logs import configure_logging
-from trato.serving import ServingSettings, run_workers
+from trato.serving import ServingSettings, configure_worker, run_workers
 from trato.settings import load_settings
 
 
@@ -15,7 +14,7 @@ class WorkerSettings(ServingSettings):
 
 def create_worker_app():
     settings = load_settings(WorkerSettings)
-    configure_logging(settings.log_level)
+    configure_worker(settings.log_level)
     return create_app(settings, build_fake_gateways(FakeSmsGateway(), settings.upload_directory))
 
 

@@ -44,7 +44,10 @@ CurrentRegion = Annotated[Region, Depends(get_region)]
 
 async def open_session(request: Request) -> AsyncIterator[AsyncSession]:
     context = await get_context(request)
-    async with context.transactions.open_session() as session:
+    async with (
+        _acquire_semaphore(context.session_semaphore),
+        context.transactions.open_session() as session,
+    ):
         yield session
 
 
@@ -115,7 +118,8 @@ async def limit_concurrent_sms_sends(context: Context) -> AsyncIterator[None]:
 @asynccontextmanager
 async def _acquire_semaphore(semaphore: asyncio.Semaphore) -> AsyncIterator[None]:
     try:
-        await asyncio.wait_for(semaphore.acquire(), SEMAPHORE_TIMEOUT_SECONDS)
+        async with asyncio.timeout(SEMAPHORE_TIMEOUT_SECONDS):
+            await semaphore.acquire()
     except TimeoutError:
         raise ServerBusyError(f"the request queued for {SEMAPHORE_TIMEOUT_SECONDS} s") from None
     try:

@@ -16,6 +16,7 @@ from trato.services.track_points import PositionReport
 
 AUTH_TIMEOUT_SECONDS = 10
 CLOSE_TIMEOUT_SECONDS = 2
+TRACK_POINT_READ_INTERVAL_SECONDS = 0.02
 
 router = APIRouter()
 
@@ -76,6 +77,8 @@ async def _read_track_points(
     while True:
         message = TrackPointMessage.model_validate_json(await _receive_text(websocket))
         context.position_reports.add_item(PositionReport(connection.user_id, message.data))
+        # Backpressure, so that one socket cannot fill the queue that all sockets share.
+        await asyncio.sleep(TRACK_POINT_READ_INTERVAL_SECONDS)
 
 
 async def _write_messages(websocket: WebSocket, connection: Connection) -> NoReturn:
