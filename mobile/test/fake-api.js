@@ -5,6 +5,9 @@ let recordedRequests = [];
 
 /** An axios adapter with scripted responses. A `route` is a method and a path: "GET /me". */
 export const fakeApi = {
+  /** While it is false, every call fails without a response and is not recorded. */
+  isReachable: true,
+
   /** Answers with `body`, or with the result of `body({ body, params })` for a function. */
   on(route, body) {
     handlers.set(route, async (request) => ({
@@ -35,11 +38,14 @@ export const fakeApi = {
   },
 
   reset() {
+    fakeApi.isReachable = true;
     handlers.clear();
     recordedRequests = [];
   },
 
   async handleRequest(config) {
+    if (!fakeApi.isReachable) throw new AxiosError("No network", AxiosError.ERR_NETWORK);
+
     const route = `${config.method.toUpperCase()} ${config.url}`;
     const body = config.data ? JSON.parse(config.data) : undefined;
     const request = { route, body, params: config.params, headers: config.headers };

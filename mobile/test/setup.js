@@ -1,3 +1,4 @@
+import "./fake-network";
 import "@/i18n";
 
 import AsyncStorage from "@react-native-async-storage/async-storage";

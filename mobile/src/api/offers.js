@@ -8,12 +8,15 @@ import { refreshQueries } from "@/api/query-client";
 import { queryKeys } from "@/api/query-keys";
 import { getRequestPath } from "@/api/requests";
 
+/** @returns {Promise<import("./schema").OfferDetail[]>} */
+export async function fetchOffers(requestId, { signal } = {}) {
+  return (await api.get(`${getRequestPath(requestId)}/offers`, { signal })).items;
+}
+
 export function useOffers(requestId) {
   return useQuery({
     queryKey: queryKeys.offers(requestId),
-    /** @returns {Promise<import("./schema").OfferDetail[]>} */
-    queryFn: async ({ signal }) =>
-      (await api.get(`${getRequestPath(requestId)}/offers`, { signal })).items
+    queryFn: ({ signal }) => fetchOffers(requestId, { signal })
   });
 }
 
@@ -43,7 +46,10 @@ export function useRejectOffer(requestId) {
   });
 }
 
-/** Takes a price. A retry at the same price reuses the offer id, so it never creates twice. */
+/**
+ * Takes a price. A retry never creates twice: at the same price it reuses the offer id, and at
+ * another price the server refuses it while the first offer is pending.
+ */
 export function useCreateOffer(requestId) {
   const unconfirmedOffer = useRef(null);
   return useMutation({

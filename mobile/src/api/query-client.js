@@ -1,18 +1,36 @@
-import { matchQuery, QueryClient } from "@tanstack/react-query";
+import { matchQuery, onlineManager, QueryClient } from "@tanstack/react-query";
 
 import { queryKeys } from "@/api/query-keys";
 import { subscribeToSignOut } from "@/state/auth-store";
 
 const MAX_RETRY_COUNT = 2;
 const STALE_TIME_MS = 30_000;
+const FAILED_REFETCH_INTERVAL_MS = 10_000;
 
 export function shouldRetry(retryCount, error) {
   return retryCount < MAX_RETRY_COUNT && error.isTransient === true;
 }
 
+/** Offline or after a timeout, more attempts would only delay the error and its retry button. */
+function shouldRetryQuery(retryCount, error) {
+  return onlineManager.isOnline() && error.code !== "timeout" && shouldRetry(retryCount, error);
+}
+
+/** A failed refetch leaves outdated data on screen with no retry button, so it repeats itself. */
+function getRefetchInterval({ state }) {
+  return state.data !== undefined && state.error?.isTransient ? FAILED_REFETCH_INTERVAL_MS : false;
+}
+
 export const queryClient = new QueryClient({
   defaultOptions: {
-    queries: { retry: shouldRetry, staleTime: STALE_TIME_MS },
+    queries: {
+      // By default an offline query pauses, which would leave its spinner on screen.
+      networkMode: "always",
+      refetchOnReconnect: true,
+      refetchInterval: getRefetchInterval,
+      retry: shouldRetryQuery,
+      staleTime: STALE_TIME_MS
+    },
     // An offline mutation fails at once, instead of running unannounced after reconnection.
     mutations: { networkMode: "always" }
   }

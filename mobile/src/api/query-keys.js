@@ -31,5 +31,6 @@ export const queryKeys = {
 
   cameraPermission: ["device", "cameraPermission"],
   locationPermission: ["device", "locationPermission"],
+  notificationPermission: ["device", "notificationPermission"],
   currentPosition: ["device", "currentPosition"]
 };

@@ -5,11 +5,20 @@ import { buildPagedQueryOptions } from "@/api/paging";
 import { refreshQueries, replaceQueryData, shouldRetry } from "@/api/query-client";
 import { queryKeys } from "@/api/query-keys";
 
+/** @returns {Promise<import("./schema").ThreadDetail>} */
+export function fetchThread(threadId, { signal } = {}) {
+  return api.get(getThreadPath(threadId), { signal });
+}
+
+/** @returns {Promise<import("./schema").MessageDetail[]>} */
+export async function fetchLatestMessages(threadId) {
+  return (await api.get(`${getThreadPath(threadId)}/messages`)).items;
+}
+
 export function useThread(threadId) {
   return useQuery({
     queryKey: queryKeys.thread(threadId),
-    /** @returns {Promise<import("./schema").ThreadDetail>} */
-    queryFn: ({ signal }) => api.get(getThreadPath(threadId), { signal }),
+    queryFn: ({ signal }) => fetchThread(threadId, { signal }),
     // No event announces that a thread has become read-only with time.
     staleTime: 0
   });

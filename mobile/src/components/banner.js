@@ -14,13 +14,19 @@ export function Banner({
   tone = "warning",
   icon: Icon = CircleAlert,
   actionLabel,
-  onAction
+  onAction,
+  isAnnounced = true,
+  style
 }) {
   const { color, fill, border } = tones[tone];
-  useAnnouncement(message);
+  useAnnouncement(isAnnounced ? message : null);
 
   return (
-    <Row wrap gap={0} style={[styles.banner, { backgroundColor: fill, borderColor: border }]}>
+    <Row
+      wrap
+      gap={0}
+      style={[styles.banner, { backgroundColor: fill, borderColor: border }, style]}
+    >
       <Row style={styles.content}>
         <Icon color={color} size={iconSizes.md} />
         <AppText accessibilityRole="alert" variant="caption" style={styles.message}>

@@ -8,6 +8,7 @@ import { useConfig } from "@/api/config";
 import { colors, MIN_TOUCH_SIZE, radii, shadows, spacing } from "@/design/tokens";
 
 import { BackButton } from "./back-button";
+import { ConnectionBanner } from "./connection-banner";
 import { Row } from "./row";
 import { useBottomInset } from "./use-bottom-inset";
 
@@ -30,6 +31,7 @@ export function MapScreen({
   headerAction,
   footer,
   hasTabBar,
+  offlineMessage,
   children
 }) {
   const { MapView } = useAdapters().map;
@@ -62,6 +64,7 @@ export function MapScreen({
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.content, footer && styles.contentAboveFooter]}
         >
+          <ConnectionBanner offlineMessage={offlineMessage} />
           {children}
         </ScrollView>
         {footer && <View style={styles.footer}>{footer}</View>}

@@ -8,6 +8,7 @@ import { colors, gradients, MIN_TOUCH_SIZE, spacing } from "@/design/tokens";
 
 import { AppText } from "./app-text";
 import { BackButton } from "./back-button";
+import { ConnectionBanner } from "./connection-banner";
 import { Row } from "./row";
 import { useBottomInset } from "./use-bottom-inset";
 
@@ -17,8 +18,16 @@ const FOCUSED_FIELD_MARGIN = 56;
 /**
  * The scaffold of a screen without a map: a header, scrolling content and a `footer` that stays
  * above the keyboard. Set `scrollable` to false when the content is a list that scrolls itself.
+ * `offlineMessage` replaces the general text of the offline banner.
  */
-export function Screen({ footer, hasTabBar, scrollable = true, children, ...headerProps }) {
+export function Screen({
+  footer,
+  hasTabBar,
+  scrollable = true,
+  offlineMessage,
+  children,
+  ...headerProps
+}) {
   const { top } = useSafeAreaInsets();
   const bottomInset = useBottomInset(hasTabBar);
   const [footerHeight, setFooterHeight] = useState(0);
@@ -28,6 +37,7 @@ export function Screen({ footer, hasTabBar, scrollable = true, children, ...head
     <View style={[styles.screen, { paddingTop: top }]}>
       <LinearGradient colors={gradients.screen} style={styles.gradient} />
       <ScreenHeader {...headerProps} />
+      <ConnectionBanner offlineMessage={offlineMessage} style={styles.banner} />
       {scrollable ? (
         <KeyboardAwareScrollView
           bottomOffset={FOCUSED_FIELD_MARGIN + (footer ? footerHeight - bottomInset : 0)}
@@ -87,6 +97,7 @@ const styles = StyleSheet.create({
   scrim: { position: "absolute", bottom: 0, left: 0, right: 0, pointerEvents: "none" },
   header: { paddingHorizontal: spacing.md, paddingTop: spacing.sm, paddingBottom: spacing.xs },
   titles: { flex: 1, minHeight: MIN_TOUCH_SIZE, justifyContent: "center" },
+  banner: { marginHorizontal: spacing.md, marginVertical: spacing.xs },
   list: { flex: 1 },
   scrollContent: { flexGrow: 1 },
   content: { flexGrow: 1, gap: spacing.md, padding: spacing.md, paddingTop: spacing.xs },

@@ -1,9 +1,13 @@
+import { setServerReachable, useConnectionStore } from "@/api/connection-status";
+
 export const RECONNECT_BASE_DELAY_MS = 1000;
 export const RECONNECT_MAX_DELAY_MS = 30_000;
 export const CONNECT_TIMEOUT_MS = 10_000;
 // The server sends a heartbeat every 20 s, so this tolerates one late heartbeat.
 export const HEARTBEAT_TIMEOUT_MS = 45_000;
 const UNAUTHORIZED_CLOSE_CODE = 4401;
+// A single dropped connection is routine, and is not reported to the user.
+const UNREACHABLE_FAILURE_COUNT = 2;
 
 /** Exponential backoff. The jitter spreads out the reconnections after a server restart. */
 export function calculateReconnectDelay(failureCount) {
@@ -12,7 +16,8 @@ export function calculateReconnectDelay(failureCount) {
 }
 
 /**
- * Opens an authenticated WebSocket, and reopens it whenever it closes or its heartbeat stops.
+ * Opens an authenticated WebSocket, and reopens it whenever it closes, its heartbeat stops or the
+ * phone changes network. It reports whether the server is reachable to the connection store.
  *
  * @param {object} options
  * @param {string} options.url
@@ -56,6 +61,23 @@ export function openSocket({ url, token, onMessage, onReconnect, onUnauthorized 
     closeConnection();
     restartTimer(openConnection, calculateReconnectDelay(failureCount));
     failureCount += 1;
+    if (failureCount >= UNREACHABLE_FAILURE_COUNT) setServerReachable(false);
+  }
+
+  /** Skips the remaining reconnect delay. */
+  function reconnectNow() {
+    if (!webSocket) openConnection();
+  }
+
+  function handleConnectionChange(state, previousState) {
+    if (previousState.networkType && state.networkType !== previousState.networkType) {
+      // A connection over the previous network is dead, although it has not closed yet.
+      closeConnection();
+      failureCount = 0;
+      openConnection();
+    } else if (state.isServerReachable && !previousState.isServerReachable) {
+      reconnectNow();
+    }
   }
 
   function handleMessage({ data }) {
@@ -64,6 +86,7 @@ export function openSocket({ url, token, onMessage, onReconnect, onUnauthorized 
     isAuthenticated = true;
     hasEverAuthenticated = true;
     failureCount = 0;
+    setServerReachable(true);
     onMessage(JSON.parse(data));
   }
 
@@ -77,6 +100,7 @@ export function openSocket({ url, token, onMessage, onReconnect, onUnauthorized 
   }
 
   openConnection();
+  const unsubscribeFromConnection = useConnectionStore.subscribe(handleConnectionChange);
 
   return {
     /** Returns false, and sends nothing, while there is no authenticated connection. */
@@ -84,10 +108,12 @@ export function openSocket({ url, token, onMessage, onReconnect, onUnauthorized 
       if (isAuthenticated) webSocket.send(JSON.stringify(message));
       return isAuthenticated;
     },
-    /** Skips the remaining reconnect delay. */
-    reconnectNow() {
-      if (!webSocket) openConnection();
-    },
-    close: closeConnection
+    reconnectNow,
+    close() {
+      unsubscribeFromConnection();
+      closeConnection();
+      // Without a socket, nothing would clear a reported failure.
+      setServerReachable(true);
+    }
   };
 }

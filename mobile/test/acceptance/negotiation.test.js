@@ -2,6 +2,8 @@ import { screen, waitFor } from "@testing-library/react-native";
 
 import { enterText, pressButton } from "@test/interactions";
 
+import { appNetwork } from "./app-network";
+import { NodeWebSocket } from "./node-web-socket";
 import {
   createCustomer,
   createOnlineProvider,
@@ -37,6 +39,46 @@ describe("posting a ride", () => {
 
     expect(await screen.findByRole("alert")).toHaveTextContent(/^Offer between \$.+ and \$.+\.$/);
     expect((await customer.client.get("/requests")).items).toEqual([]);
+  });
+});
+
+describe("a retry at another price after a lost response", () => {
+  /** Runs `sendAttempt` while neither its response nor its event reaches the app. */
+  async function loseResponse(sendAttempt) {
+    NodeWebSocket.latest.pause();
+    appNetwork.state = "losingResponses";
+    await sendAttempt();
+    await screen.findByRole("button", { name: "Try again" });
+    appNetwork.state = "online";
+  }
+
+  afterEach(() => NodeWebSocket.latest.resume());
+
+  it("keeps one request, and names its price", async () => {
+    const customer = await createCustomer();
+    await openPriceStep(customer);
+    await enterText("Your price", "250");
+    await loseResponse(() => pressButton("Post request"));
+
+    await enterText("Your price", "300");
+    await pressButton("Post request");
+
+    await screen.findByText(/already posted at \$250/);
+    expect((await customer.client.get("/requests")).items).toMatchObject([{ offeredPrice: 25000 }]);
+  });
+
+  it("keeps one offer, and names its price", async () => {
+    const [customer, provider] = await Promise.all([createCustomer(), createOnlineProvider()]);
+    const request = await postRide(customer);
+    await openApp(provider, { role: "provider", url: `/nearby/${request.id}` });
+    await screen.findByText("Accept at $250");
+    await loseResponse(() => pressButton("Accept at $250"));
+
+    await pressButton(/^Counteroffer \$300/);
+
+    await screen.findByText("You offered $250");
+    const offers = await customer.client.get(`/requests/${request.id}/offers`);
+    expect(offers.items).toMatchObject([{ price: 25000 }]);
   });
 });
 

@@ -6,17 +6,22 @@ import {
   RECONNECT_BASE_DELAY_MS,
   RECONNECT_MAX_DELAY_MS
 } from "@/realtime/socket";
+import { setNetworkType } from "@test/fake-network";
 import { FakeWebSocket } from "@test/fake-web-socket";
+
+let latestSocket;
 
 function openTestSocket() {
   const listeners = { onMessage: jest.fn(), onReconnect: jest.fn(), onUnauthorized: jest.fn() };
-  const socket = openSocket({ url: "wss://api.trato.test/ws", token: "token-1", ...listeners });
-  return { socket, ...listeners };
+  latestSocket = openSocket({ url: "wss://api.trato.test/ws", token: "token-1", ...listeners });
+  return { socket: latestSocket, ...listeners };
 }
 
 beforeEach(() => jest.useFakeTimers());
 
 describe("openSocket", () => {
+  afterEach(() => latestSocket.close());
+
   it("authenticates with its first message", () => {
     openTestSocket();
 
@@ -78,6 +83,30 @@ describe("openSocket", () => {
     socket.reconnectNow();
 
     expect(FakeWebSocket.instances).toHaveLength(2);
+  });
+
+  it("skips the reconnect delay when the network returns", async () => {
+    await setNetworkType("none");
+    openTestSocket();
+    FakeWebSocket.latest.emitClose();
+
+    await setNetworkType("cellular");
+
+    expect(FakeWebSocket.instances).toHaveLength(2);
+  });
+
+  it.each([
+    ["wifi", true],
+    ["cellular", false],
+    ["none", false]
+  ])("after a report of type=%s on Wi-Fi, returns %s from send", async (type, expectedResult) => {
+    await setNetworkType("wifi");
+    const { socket } = openTestSocket();
+    FakeWebSocket.latest.emitHeartbeat();
+
+    await setNetworkType(type);
+
+    expect(socket.send({ type: "track.point" })).toBe(expectedResult);
   });
 
   it("calls onUnauthorized instead of reconnecting after close code 4401", () => {

@@ -46,6 +46,7 @@ function Chat({ thread }) {
         hasBackButton
         scrollable={false}
         title={otherPartyName}
+        offlineMessage={t("offline")}
         headerAction={<Avatar name={otherParty.name} photoUrl={otherParty.photoUrl} size={44} />}
       >
         {!isReadOnly && (

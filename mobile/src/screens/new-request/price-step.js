@@ -3,8 +3,10 @@ import { router } from "expo-router";
 import { useEffect } from "react";
 import { useController, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { z } from "zod";
+import { toast } from "sonner-native";
+import { z } from "zod/v3";
 
+import { useIsOffline } from "@/api/connection-status";
 import { useCreateRequest } from "@/api/requests";
 import { Button } from "@/components/button";
 import { Card } from "@/components/card";
@@ -40,6 +42,7 @@ function OfferedPriceForm({ quote }) {
   const { formatPrice } = useFormats();
   const draft = useRequestDraftStore();
   const createRequest = useCreateRequest();
+  const isOffline = useIsOffline();
   const { minPrice, maxPrice, referencePrice } = quote;
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(z.object({ offeredPrice: z.number().min(minPrice).max(maxPrice) })),
@@ -47,11 +50,14 @@ function OfferedPriceForm({ quote }) {
   });
   const { field, fieldState } = useController({ control, name: "offeredPrice" });
   const submitForm = handleSubmit(({ offeredPrice }) =>
-    createRequest.mutate({
-      ...draft,
-      recipientName: draft.recipientName.trim() || null,
-      offeredPrice
-    })
+    createRequest.mutate(
+      {
+        ...draft,
+        recipientName: draft.recipientName.trim() || null,
+        offeredPrice
+      },
+      { onSuccess: reportIgnoredChanges }
+    )
   );
   const rangeMessage = t("common:priceRange", {
     min: formatPrice(minPrice),
@@ -66,6 +72,13 @@ function OfferedPriceForm({ quote }) {
     return clearRequestDraft;
   }, [createdRequestId]);
 
+  /** After a lost response, the server answers a retry with the request that it already has. */
+  function reportIgnoredChanges(request, { offeredPrice }) {
+    if (request.offeredPrice !== offeredPrice || request.referencePrice !== referencePrice) {
+      toast.warning(t("alreadyPosted", { price: formatPrice(request.offeredPrice) }));
+    }
+  }
+
   function handlePriceChange(offeredPrice) {
     field.onChange(offeredPrice);
     updateRequestDraft({ offeredPrice });
@@ -75,11 +88,13 @@ function OfferedPriceForm({ quote }) {
     <Screen
       title={t("priceTitle")}
       hasBackButton
+      offlineMessage={t("offline")}
       footer={
         <>
-          <ErrorBanner error={createRequest.error} onRetry={submitForm} />
+          {!isOffline && <ErrorBanner error={createRequest.error} onRetry={submitForm} />}
           <Button
             label={t("post")}
+            disabled={isOffline}
             loading={createRequest.isPending || createRequest.isSuccess}
             onPress={submitForm}
           />

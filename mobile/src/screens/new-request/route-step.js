@@ -1,7 +1,8 @@
 import { useState } from "react";
 
+import { useIsOffline } from "@/api/connection-status";
 import { Button } from "@/components/button";
-import { ErrorBanner } from "@/components/error-banner";
+import { LoadErrorBanner } from "@/components/connection-banner";
 import { FieldMessage } from "@/components/field-message";
 import { ListRow } from "@/components/list-row";
 import { LocationPermissionBanner } from "@/components/location-permission-banner";
@@ -24,6 +25,7 @@ export function RouteStep() {
   const quoteQuery = useRouteQuote();
   const { data: position } = useCurrentPosition();
   const openNextStep = useOpenNextStep("route");
+  const isOffline = useIsOffline();
   const [isSubmitted, setIsSubmitted] = useState(false);
 
   const { service, pickup, stops, dropoff, notes } = draft;
@@ -38,13 +40,14 @@ export function RouteStep() {
   return (
     <MapScreen
       hasBackButton
+      offlineMessage={t("offline")}
       mapProps={{ center: position, pickup, stops, dropoff }}
       footer={
         <>
-          <ErrorBanner error={quoteQuery.error} onRetry={quoteQuery.refetch} />
+          <LoadErrorBanner error={quoteQuery.error} onRetry={quoteQuery.refetch} />
           <Button
             label={t("common:continue")}
-            disabled={quoteQuery.isError || areNotesTooLong}
+            disabled={isOffline || quoteQuery.isError || areNotesTooLong}
             onPress={submitStep}
           />
         </>

@@ -39,6 +39,7 @@ export function ShipmentStep() {
     <Screen
       title={t("title")}
       hasBackButton
+      offlineMessage={t("newRequest:offline")}
       footer={
         <Button
           label={t("common:continue")}

@@ -2,6 +2,7 @@ import Clock from "lucide-react-native/icons/clock";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { useIsOffline } from "@/api/connection-status";
 import { AppText } from "@/components/app-text";
 import { Button } from "@/components/button";
 import { Card } from "@/components/card";
@@ -25,6 +26,7 @@ export function OfferCard({ offer, request, acceptingOfferId, onAccept, onReject
   const { provider } = offer;
   const price = formatPrice(offer.price);
   const isAccepting = acceptingOfferId !== null;
+  const isOffline = useIsOffline();
 
   return (
     <Card>
@@ -54,7 +56,7 @@ export function OfferCard({ offer, request, acceptingOfferId, onAccept, onReject
               variant="secondary"
               label={t("reject")}
               accessibilityLabel={t("rejectLabel", { name: provider.name })}
-              disabled={isAccepting}
+              disabled={isOffline || isAccepting}
               onPress={onReject}
               style={styles.rejectButton}
             />
@@ -62,7 +64,7 @@ export function OfferCard({ offer, request, acceptingOfferId, onAccept, onReject
               compact
               label={t("accept")}
               accessibilityLabel={t("acceptLabel", { name: provider.name, price })}
-              disabled={isAccepting && acceptingOfferId !== offer.id}
+              disabled={isOffline || (isAccepting && acceptingOfferId !== offer.id)}
               onPress={onAccept}
               style={styles.acceptButton}
             />

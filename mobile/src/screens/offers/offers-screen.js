@@ -55,6 +55,7 @@ function RequestOffers({ request }) {
       hasBackButton
       scrollable={false}
       title={t("title")}
+      offlineMessage={t("offline")}
       subtitle={t(`common:services.${request.service}`)}
       headerAction={<ExpiryCountdown expiresAt={request.expiresAt} />}
       footer={<CancelRequestButton requestId={request.id} />}

@@ -1,5 +1,6 @@
 import { useState } from "react";
 
+import { useIsOffline } from "@/api/connection-status";
 import { useJobAction } from "@/api/jobs";
 import { AppText } from "@/components/app-text";
 import { Button } from "@/components/button";
@@ -15,10 +16,11 @@ export function PinForm({ job }) {
   const { t } = useServiceTranslation(job.request.service, "providerJob", { keyPrefix: "pin" });
   const startJob = useJobAction(job.id, "start");
   const lockMessage = usePinLockMessage(job);
+  const isOffline = useIsOffline();
   const [pin, setPin] = useState("");
 
   function submitPin(enteredPin) {
-    if (startJob.isPending) return;
+    if (isOffline || startJob.isPending) return;
     startJob.mutate({ pin: enteredPin }, { onError: clearRefusedPin });
   }
 
@@ -27,6 +29,7 @@ export function PinForm({ job }) {
   }
 
   function describeError(error) {
+    if (isOffline || error?.code === "network_error") return t("offline");
     if (!error || isLockError(error)) return undefined;
     if (error.code === "wrong_pin") return t("wrong", { count: error.details.attemptsLeft });
     return getErrorMessage(error);
@@ -49,7 +52,7 @@ export function PinForm({ job }) {
       />
       <Button
         label={t("start")}
-        disabled={pin.length < PIN_LENGTH}
+        disabled={isOffline || pin.length < PIN_LENGTH}
         loading={startJob.isPending}
         onPress={() => submitPin(pin)}
       />

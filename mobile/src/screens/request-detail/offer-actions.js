@@ -4,10 +4,12 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { useConfig } from "@/api/config";
+import { useIsOffline } from "@/api/connection-status";
 import { useCreateOffer } from "@/api/offers";
 import { AppText } from "@/components/app-text";
 import { Banner } from "@/components/banner";
 import { Button } from "@/components/button";
+import { ErrorBanner } from "@/components/error-banner";
 import { IconButton } from "@/components/icon-button";
 import { PriceForm } from "@/components/price-form";
 import { Row } from "@/components/row";
@@ -22,14 +24,28 @@ export function OfferActions({ request }) {
   const { t } = useTranslation("requestDetail");
   const { formatPrice } = useFormats();
   const { data: config } = useConfig();
-  const { mutateAsync: createOffer, isPending } = useCreateOffer(request.id);
+  const createOffer = useCreateOffer(request.id);
+  const isOffline = useIsOffline();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const counteroffers = listCounteroffers(request, config.currencyMinorDigits);
+  const isDisabled = isOffline || createOffer.isPending;
+
+  /** A refusal can replace this component, so it is rethrown for the button's toast. */
+  async function sendOffer(price) {
+    try {
+      await createOffer.mutateAsync(price);
+    } catch (error) {
+      if (!error.isTransient) throw error;
+    }
+  }
 
   return (
     <>
       {request.myOffer?.status === "rejected" && (
         <Banner message={t("rejected", { price: formatPrice(request.myOffer.price) })} />
+      )}
+      {createOffer.error?.isTransient && !isOffline && (
+        <ErrorBanner error={createOffer.error} onRetry={() => sendOffer(createOffer.variables)} />
       )}
       <AppText variant="label" tone="muted">
         {t("counteroffer.title")}
@@ -42,23 +58,23 @@ export function OfferActions({ request }) {
             variant="secondary"
             label={formatPrice(price)}
             accessibilityLabel={t("counteroffer.preset", { price: formatPrice(price), percentage })}
-            disabled={isPending}
-            onPress={() => createOffer(price)}
+            disabled={isDisabled}
+            onPress={() => sendOffer(price)}
             style={styles.option}
           />
         ))}
         <IconButton
           icon={Pencil}
           label={t("counteroffer.open")}
-          disabled={isPending}
+          disabled={isDisabled}
           onPress={() => setIsSheetVisible(true)}
           style={styles.option}
         />
       </Row>
       <Button
         label={t("accept", { price: formatPrice(request.offeredPrice) })}
-        disabled={isPending}
-        onPress={() => createOffer(request.offeredPrice)}
+        disabled={isDisabled}
+        onPress={() => sendOffer(request.offeredPrice)}
       />
       <Sheet
         visible={isSheetVisible}
@@ -71,7 +87,7 @@ export function OfferActions({ request }) {
           initialPrice={counteroffers[0]?.price ?? request.offeredPrice}
           min={request.minPrice}
           max={request.maxPrice}
-          onSubmit={createOffer}
+          onSubmit={createOffer.mutateAsync}
         />
       </Sheet>
     </>

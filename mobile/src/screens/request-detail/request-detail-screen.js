@@ -27,6 +27,7 @@ export function RequestDetailScreen({ requestId }) {
 }
 
 function OpenRequest({ request }) {
+  const { t } = useTranslation("requestDetail");
   const { data: ownPosition } = useCurrentPosition();
   const { pickup, stops, dropoff, customer, myOffer } = request;
   const fitPoints = [ownPosition, pickup, ...stops, dropoff].filter(Boolean);
@@ -34,6 +35,7 @@ function OpenRequest({ request }) {
   return (
     <MapScreen
       hasBackButton
+      offlineMessage={t("offline")}
       headerAction={
         myOffer && (
           <ChatButton floating threadId={myOffer.threadId} name={customer.name.split(" ")[0]} />

@@ -3,6 +3,7 @@ import { screen, waitFor } from "@testing-library/react-native";
 import { useRequestDraftStore } from "@/state/request-draft-store";
 import { ELLAURI_350, TEATRO_SOLIS } from "@test/factories";
 import { fakeApi } from "@test/fake-api";
+import { setNetworkType } from "@test/fake-network";
 import { enterText, pressButton } from "@test/interactions";
 
 import { mockRequestFormApi, openRouteStep } from "./request-form";
@@ -97,6 +98,16 @@ it("retries a failed post with the same id", async () => {
 
   const [firstBody, secondBody] = getPostedBodies();
   expect(secondBody.id).toBe(firstBody.id);
+});
+
+it("blocks posting offline, with a banner", async () => {
+  await openPriceStep();
+  await screen.findByLabelText("Your price");
+
+  await setNetworkType("none");
+
+  await screen.findByText("You're offline. Connect to post a request.");
+  expect(screen.getByRole("button", { name: "Post request" })).toBeDisabled();
 });
 
 describe("after going back from a typed price", () => {

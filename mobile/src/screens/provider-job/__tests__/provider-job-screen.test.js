@@ -4,6 +4,7 @@ import { Linking } from "react-native";
 import { ProviderJobScreen } from "@/screens/provider-job/provider-job-screen";
 import { buildJob, buildTimestamp, ELLAURI_350, TEATRO_SOLIS } from "@test/factories";
 import { fakeApi } from "@test/fake-api";
+import { setNetworkType } from "@test/fake-network";
 import { advanceClock, enterText, pressButton } from "@test/interactions";
 import { renderJobScreen } from "@test/render-job";
 
@@ -60,12 +61,20 @@ it("keeps the PIN for a retry after a connection failure", async () => {
   fakeApi.disconnect("POST /jobs/j1/start");
   await renderProviderJob("arrived");
   await enterText(PIN_LABEL, "4821");
-  await screen.findByText(/can't reach Trato/);
+  await screen.findByText(/needs a connection/);
   fakeApi.on("POST /jobs/j1/start", buildProviderJob("started"));
 
   await pressButton("Start trip");
 
   expect(await screen.findByText("Trip in progress")).toBeOnTheScreen();
+});
+
+it("says offline that the PIN check needs a connection", async () => {
+  await renderProviderJob("arrived");
+
+  await setNetworkType("none");
+
+  expect(screen.getByText("Checking the PIN needs a connection.")).toBeOnTheScreen();
 });
 
 it("enables PIN entry again when the lock ends", async () => {

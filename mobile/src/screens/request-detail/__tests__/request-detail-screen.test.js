@@ -3,6 +3,7 @@ import { screen, waitFor } from "@testing-library/react-native";
 import { RequestDetailScreen } from "@/screens/request-detail/request-detail-screen";
 import { buildOffer, buildRequest } from "@test/factories";
 import { fakeApi } from "@test/fake-api";
+import { setNetworkType } from "@test/fake-network";
 import { emitEvent } from "@test/fake-web-socket";
 import { enterText, pressButton } from "@test/interactions";
 import { renderScreen } from "@test/render";
@@ -69,11 +70,22 @@ it("reuses the offer id when retrying after a lost response", async () => {
   fakeApi.disconnect(OFFERS_ROUTE);
 
   await pressButton("Accept at $265");
-  await pressButton("Accept at $265");
+  await pressButton("Try again");
 
   const [firstCall, secondCall] = fakeApi.getRequests(OFFERS_ROUTE);
   expect(secondCall.body.id).toBe(firstCall.body.id);
 });
+
+it.each(["Accept at $265", "Counteroffer $318, 20% more", "Type another amount"])(
+  "disables %j offline",
+  async (name) => {
+    await renderRequestDetail();
+
+    await setNetworkType("none");
+
+    expect(screen.getByRole("button", { name })).toBeDisabled();
+  }
+);
 
 it("allows a new offer after a withdrawal", async () => {
   await renderRequestDetail({ myOffer: PENDING_OFFER });
