@@ -5,10 +5,10 @@ import { screen, waitFor } from "@testing-library/react-native";
 import { useOutboxStore } from "@/outbox/outbox-store";
 import { enterText, pressButton } from "@test/interactions";
 import { terminateApp } from "@test/terminate-app";
+import { restartApp, waitUntilPersisted } from "@test/restart";
 
 import { appNetwork } from "./app-network";
 import { reconnectSocket } from "./node-web-socket";
-import { restartApp, waitUntilPersisted } from "./restart";
 import {
   createCustomer,
   createJob,

@@ -3,9 +3,9 @@ import { Linking } from "react-native";
 
 import { pressButton } from "@test/interactions";
 import { getWhatsAppDraft } from "@test/opened-links";
+import { restartApp, waitUntilPersisted } from "@test/restart";
 
 import { appNetwork } from "./app-network";
-import { restartApp, waitUntilPersisted } from "./restart";
 import { createClient, createJob, openApp } from "./scenario";
 
 const CONTACT_BUTTON = "Share live location with Mamá on WhatsApp";

@@ -5,6 +5,7 @@ import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { getServerTime } from "@/api/server-clock";
 import { AppText } from "@/components/app-text";
 import { Chip } from "@/components/chip";
 import { DateField } from "@/components/date-field";
@@ -59,7 +60,7 @@ export function ScheduleField({ control }) {
 }
 
 function getDefaultTime() {
-  return dayjs().add(1, "day").hour(DEFAULT_HOUR).startOf("hour").toISOString();
+  return dayjs(getServerTime()).add(1, "day").hour(DEFAULT_HOUR).startOf("hour").toISOString();
 }
 
 const styles = StyleSheet.create({

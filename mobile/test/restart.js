@@ -2,12 +2,23 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { waitFor } from "@testing-library/react-native";
 
 import { useAuthStore } from "@/state/auth-store";
-import { renderApp } from "@test/render";
-import { terminateApp } from "@test/terminate-app";
 
-/** Kills the app that `openApp` returned, and starts it again from its stored data. */
+import { fakeApi } from "./fake-api";
+import { setNetworkType } from "./fake-network";
+import { renderApp } from "./render";
+import { terminateApp } from "./terminate-app";
+
+/** Kills the app that `renderApp` returned, and starts it again from its stored data. */
 export async function restartApp({ adapters }) {
   await terminateApp();
+  await renderApp({ user: null, adapters });
+}
+
+/** Like `restartApp`, on a phone that has no network and so cannot reach the fake API. */
+export async function restartAppOffline({ adapters }) {
+  await terminateApp();
+  fakeApi.isReachable = false;
+  await setNetworkType("none");
   await renderApp({ user: null, adapters });
 }
 
