@@ -1,8 +1,11 @@
 import { cleanupAsync } from "@testing-library/react-native";
 
+import { useConnectionStore } from "@/api/connection-status";
 import { queryClient } from "@/api/query-client";
+import { serverClockStore } from "@/api/server-clock";
 import { useOutboxStore } from "@/outbox/outbox-store";
 import { useAuthStore } from "@/state/auth-store";
+import { useInterruptedPickStore } from "@/state/interrupted-pick-store";
 import { useJobPinStore } from "@/state/job-pin-store";
 import { useMessageDraftStore } from "@/state/message-draft-store";
 import { useRequestDraftStore } from "@/state/request-draft-store";
@@ -10,7 +13,10 @@ import { useRideProgressStore } from "@/state/ride-progress-store";
 import { useRoleStore } from "@/state/role-store";
 
 const STORES = [
+  serverClockStore,
   useAuthStore,
+  useConnectionStore,
+  useInterruptedPickStore,
   useJobPinStore,
   useMessageDraftStore,
   useOutboxStore,

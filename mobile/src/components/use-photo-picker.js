@@ -1,5 +1,10 @@
 import * as ImagePicker from "expo-image-picker";
+import { usePathname } from "expo-router";
 import { useState } from "react";
+
+import { clearPick, savePick } from "@/state/interrupted-pick-store";
+
+import { useRecoveredPhoto } from "./interrupted-pick";
 
 /**
  * Opens the system camera or gallery, and passes the photo's local URI to `onPick`.
@@ -8,9 +13,12 @@ import { useState } from "react";
  */
 export function usePhotoPicker({ onPick, options = {} }) {
   const [isCameraDenied, setIsCameraDenied] = useState(false);
+  const pathname = usePathname();
+  useRecoveredPhoto(onPick);
 
   async function pickPhoto(launchPicker) {
-    const result = await launchPicker(options);
+    await savePick(pathname);
+    const result = await launchPicker(options).finally(clearPick);
     if (!result.canceled) onPick(result.assets[0].uri);
   }
 

@@ -7,6 +7,7 @@ import { StyleSheet, TextInput } from "react-native";
 import { FieldMessage } from "@/components/field-message";
 import { getFieldStyle, INPUT_APPEARANCE } from "@/components/field-style";
 import { IconButton } from "@/components/icon-button";
+import { useRecoveredPhoto } from "@/components/interrupted-pick";
 import { Row } from "@/components/row";
 import { colors, gradients, MIN_TOUCH_SIZE, spacing, typography } from "@/design/tokens";
 import { EMPTY_DRAFT, updateMessageDraft, useMessageDraft } from "@/state/message-draft-store";
@@ -22,6 +23,7 @@ export function Composer({ thread, onSend }) {
   const draft = useMessageDraft(thread.id);
   const [isFocused, setIsFocused] = useState(false);
   const [isChoosingPhoto, setIsChoosingPhoto] = useState(false);
+  useRecoveredPhoto(setPhoto);
 
   const text = draft.text.trim();
   const isEmpty = !text && !draft.photoUri;
