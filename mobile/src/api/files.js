@@ -9,8 +9,15 @@ import { buildAuthHeaders } from "@/api/client";
 import { shouldRetry } from "@/api/query-client";
 import { handleRejectedToken, subscribeToSignOut, useAuthStore } from "@/state/auth-store";
 
-const UPLOAD_TIMEOUT_MS = 60_000;
+// Measured from the last progress, so that a slow connection can finish a photo.
+const UPLOAD_IDLE_TIMEOUT_MS = 60_000;
 const UPLOAD_MUTATION_KEY = ["uploadFile"];
+
+/** Thrown by the upload adapter for a local photo that is missing or cannot be decoded. */
+export class UnreadablePhotoError extends Error {
+  name = "UnreadablePhotoError";
+  code = "photo_unreadable";
+}
 
 // Files are private to a session, and the image cache does not check the token again.
 subscribeToSignOut(() => {
@@ -66,12 +73,21 @@ export async function postFile(uploadFile, { uri, purpose, onProgress = () => {}
   return data;
 }
 
-async function uploadWithTimeout(uploadFile, options) {
+async function uploadWithTimeout(uploadFile, { onProgress, ...options }) {
   const controller = new AbortController();
-  const timer = setTimeout(() => controller.abort(), UPLOAD_TIMEOUT_MS);
+  const startTimer = () => setTimeout(() => controller.abort(), UPLOAD_IDLE_TIMEOUT_MS);
+  let timer = startTimer();
+
+  function handleProgress(fraction) {
+    clearTimeout(timer);
+    timer = startTimer();
+    onProgress(fraction);
+  }
+
   try {
-    return await uploadFile({ ...options, signal: controller.signal });
+    return await uploadFile({ ...options, signal: controller.signal, onProgress: handleProgress });
   } catch (error) {
+    if (error instanceof UnreadablePhotoError) throw error;
     throw createConnectionError({ isTimeout: controller.signal.aborted, message: error.message });
   } finally {
     clearTimeout(timer);

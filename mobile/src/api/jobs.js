@@ -10,6 +10,17 @@ import { saveJobPin } from "@/state/job-pin-store";
 
 const MAX_PAGE_SIZE = 100;
 
+/** @returns {Promise<import("./schema").JobSummary[]>} */
+export async function fetchOpenJobs({ signal } = {}) {
+  const params = { state: "open", limit: MAX_PAGE_SIZE };
+  return (await api.get("/jobs", { params, signal })).items;
+}
+
+/** @returns {Promise<JobDetail>} */
+export function fetchJob(jobId, { signal } = {}) {
+  return api.get(`/jobs/${encodeURIComponent(jobId)}`, { signal });
+}
+
 /**
  * The jobs that are neither completed nor cancelled, in which the user has `role`. Active jobs come
  * first, then upcoming ones by their scheduled time.
@@ -19,9 +30,7 @@ const MAX_PAGE_SIZE = 100;
 export function useOpenJobs(role) {
   return useQuery({
     queryKey: queryKeys.openJobs,
-    /** @returns {Promise<import("./schema").JobSummary[]>} */
-    queryFn: async ({ signal }) =>
-      (await api.get("/jobs", { params: { state: "open", limit: MAX_PAGE_SIZE }, signal })).items,
+    queryFn: fetchOpenJobs,
     select: (jobs) => jobs.filter((job) => job.role === role).sort(compareUrgency)
   });
 }
@@ -50,8 +59,7 @@ export function useActiveProviderJob() {
 export function useJob(jobId) {
   return useQuery({
     queryKey: queryKeys.job(jobId),
-    /** @returns {Promise<JobDetail>} */
-    queryFn: ({ signal }) => api.get(`/jobs/${encodeURIComponent(jobId)}`, { signal })
+    queryFn: ({ signal }) => fetchJob(jobId, { signal })
   });
 }
 
@@ -59,7 +67,7 @@ export function useJob(jobId) {
  * A mutation whose variables are the body of `POST /jobs/{jobId}/{action}`.
  *
  * @param {string} jobId
- * @param {string} action Screens get "pick-up" and "complete" through `useJobProgress`.
+ * @param {string} action "pick-up" and "complete" go through the outbox instead.
  */
 export function useJobAction(jobId, action) {
   return useMutation({
@@ -72,14 +80,19 @@ export function useJobAction(jobId, action) {
 }
 
 /**
- * The mutations of a started job. `completeJob` takes a `JobCompletion`: a `proofPhotoUrl`, or the
- * `outcome` and `reason` of a failure.
+ * Sends a step from the outbox. A 409 means that the job has moved on, for example because the
+ * other party ended it, so the step is obsolete and counts as done.
+ *
+ * @param {string} jobId
+ * @param {"pick-up" | "complete"} action
  */
-export function useJobProgress(jobId) {
-  return {
-    markPickedUp: useJobAction(jobId, "pick-up"),
-    completeJob: useJobAction(jobId, "complete")
-  };
+export async function postJobStep(jobId, action, body = {}) {
+  try {
+    await cacheJob(await api.post(`/jobs/${jobId}/${action}`, body));
+  } catch (error) {
+    if (error.status !== 409) throw error;
+    await refreshQueries(queryKeys.job(jobId), queryKeys.jobLists);
+  }
 }
 
 export function useRateJob(jobId) {

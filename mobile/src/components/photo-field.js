@@ -1,21 +1,12 @@
-import { Image } from "expo-image";
 import { CameraType } from "expo-image-picker";
-import Camera from "lucide-react-native/icons/camera";
-import Images from "lucide-react-native/icons/images";
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { ActivityIndicator, StyleSheet, View } from "react-native";
 
 import { useUploadFile } from "@/api/files";
-import { colors, radii, spacing, tones } from "@/design/tokens";
 
-import { AppText } from "./app-text";
-import { Button } from "./button";
-import { CameraDeniedBanner } from "./camera-denied-banner";
 import { ErrorBanner } from "./error-banner";
 import { FieldMessage } from "./field-message";
-import { RemoteImage } from "./remote-image";
-import { Row } from "./row";
+import { PhotoInput } from "./photo-input";
 import { UploadProgress } from "./upload-progress";
 import { usePhotoPicker } from "./use-photo-picker";
 
@@ -34,7 +25,7 @@ export function PhotoField({ control, name, purpose, label, hint }) {
   const { field, fieldState } = useController({ control, name });
   const upload = useUploadFile();
   const isProfilePhoto = purpose === "profile";
-  const { takePhoto, choosePhoto, isCameraDenied } = usePhotoPicker({
+  const picker = usePhotoPicker({
     onPick: uploadPhoto,
     options: isProfilePhoto ? PROFILE_PICKER_OPTIONS : {}
   });
@@ -45,70 +36,20 @@ export function PhotoField({ control, name, purpose, label, hint }) {
   }
 
   return (
-    <View style={styles.field}>
-      <AppText variant="label" tone="muted">
-        {label}
-      </AppText>
-      <Row gap={spacing.md}>
-        <PhotoPreview
-          url={field.value}
-          localUri={upload.variables?.uri}
-          isRound={isProfilePhoto}
-          isUploading={upload.isPending}
-        />
-        <View style={styles.actions}>
-          <Button
-            variant="secondary"
-            compact
-            icon={Camera}
-            label={t("photo.take")}
-            onPress={takePhoto}
-          />
-          <Button
-            variant="secondary"
-            compact
-            icon={Images}
-            label={t("photo.choose")}
-            onPress={choosePhoto}
-          />
-        </View>
-      </Row>
+    <PhotoInput
+      label={label}
+      picker={picker}
+      url={field.value}
+      localUri={upload.variables?.uri}
+      isRound={isProfilePhoto}
+      isUploading={upload.isPending}
+    >
       {upload.isPending ? (
         <UploadProgress fraction={upload.progress} />
       ) : (
         <FieldMessage error={fieldState.error && t(fieldState.error.message)} hint={hint} />
       )}
       <ErrorBanner error={upload.error} onRetry={() => uploadPhoto(upload.variables.uri)} />
-      {isCameraDenied && <CameraDeniedBanner />}
-    </View>
+    </PhotoInput>
   );
 }
-
-function PhotoPreview({ url, localUri, isRound, isUploading }) {
-  return (
-    <View aria-hidden style={[styles.preview, isRound && styles.round]}>
-      <Camera color={colors.accent} size={32} />
-      {localUri && <Image source={{ uri: localUri }} style={StyleSheet.absoluteFill} />}
-      {!localUri && url && <RemoteImage url={url} style={StyleSheet.absoluteFill} />}
-      {isUploading && (
-        <ActivityIndicator color={colors.text} style={[StyleSheet.absoluteFill, styles.progress]} />
-      )}
-    </View>
-  );
-}
-
-const styles = StyleSheet.create({
-  field: { gap: spacing.xs },
-  actions: { flex: 1, gap: spacing.xs },
-  preview: {
-    width: 96,
-    height: 96,
-    alignItems: "center",
-    justifyContent: "center",
-    overflow: "hidden",
-    borderRadius: radii.md,
-    backgroundColor: tones.accent.fill
-  },
-  round: { borderRadius: radii.full },
-  progress: { backgroundColor: colors.backdrop }
-});

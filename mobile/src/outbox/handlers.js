@@ -1,3 +1,4 @@
+import { postJobStep } from "@/api/jobs";
 import { postSafetyEvent } from "@/api/safety-events";
 import { postMessage } from "@/api/threads";
 
@@ -20,6 +21,16 @@ export const OUTBOX_HANDLERS = {
     send: ({ id, threadId, text, photoUrl }) =>
       postMessage(threadId, { id, text, imageUrl: photoUrl })
   },
+  jobPickUp: {
+    getQueueKey: getJobQueueKey,
+    send: ({ jobId }) => postJobStep(jobId, "pick-up")
+  },
+  jobCompletion: {
+    photoPurpose: "proof",
+    getQueueKey: getJobQueueKey,
+    send: ({ jobId, photoUrl, outcome, reason }) =>
+      postJobStep(jobId, "complete", outcome ? { outcome, reason } : { proofPhotoUrl: photoUrl })
+  },
   safetyEvent: {
     // Each event has a queue of its own, so that it waits for no other write.
     getQueueKey: ({ id }) => `safetyEvent:${id}`,
@@ -27,3 +38,7 @@ export const OUTBOX_HANDLERS = {
       postSafetyEvent({ id, jobId, kind, ...position, at })
   }
 };
+
+function getJobQueueKey({ jobId }) {
+  return `job:${jobId}`;
+}

@@ -3,7 +3,7 @@ import { act, renderHook, waitFor } from "@testing-library/react-native";
 import { Image } from "expo-image";
 
 import { AdaptersContext } from "@/adapters";
-import { useUploadFile } from "@/api/files";
+import { postFile, useUploadFile } from "@/api/files";
 import { queryClient } from "@/api/query-client";
 import { signIn, signOut } from "@/state/auth-store";
 import { configureSecureStorage } from "@/state/secure-storage";
@@ -58,6 +58,22 @@ it("reports progress", async () => {
   });
 
   await waitFor(() => expect(upload.current.progress).toBe(0.4));
+});
+
+it.each([
+  [59, false],
+  [60, true]
+])("%d s after the last progress, sets aborted=%s", (idleSeconds, expectedAborted) => {
+  jest.useFakeTimers();
+  const uploadFile = jest.fn(() => new Promise(() => {}));
+  postFile(uploadFile, { uri: "file:///photo.jpg", purpose: "proof" });
+  const [{ signal, onProgress }] = uploadFile.mock.lastCall;
+  jest.advanceTimersByTime(50_000);
+
+  onProgress(0.5);
+  jest.advanceTimersByTime(idleSeconds * 1000);
+
+  expect(signal.aborted).toBe(expectedAborted);
 });
 
 it("clears downloaded images on sign-out", async () => {

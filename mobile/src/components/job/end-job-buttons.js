@@ -1,8 +1,8 @@
 import { StyleSheet } from "react-native";
 
-import { useJobProgress } from "@/api/jobs";
 import { Row } from "@/components/row";
 import { spacing } from "@/design/tokens";
+import { completeJob } from "@/outbox/job-progress";
 
 import { ReasonButton } from "./reason-button";
 
@@ -14,7 +14,6 @@ const UNDELIVERABLE_REASON_KEYS = ["recipientAbsent", "recipientRefused", "wrong
 
 /** The ways to close a started job that has failed. It renders nothing before the start. */
 export function EndJobButtons({ job }) {
-  const { completeJob } = useJobProgress(job.id);
   if (!job.allowedActions.includes("end_early")) return null;
 
   return (
@@ -24,7 +23,7 @@ export function EndJobButtons({ job }) {
           job={job}
           textKey="undeliverable"
           reasonKeys={UNDELIVERABLE_REASON_KEYS}
-          onConfirm={(reason) => completeJob.mutateAsync({ outcome: "undeliverable", reason })}
+          onConfirm={(reason) => completeJob(job.id, { outcome: "undeliverable", reason })}
           style={styles.button}
         />
       )}
@@ -32,7 +31,7 @@ export function EndJobButtons({ job }) {
         job={job}
         textKey="endEarly"
         reasonKeys={END_EARLY_REASON_KEYS[job.role]}
-        onConfirm={(reason) => completeJob.mutateAsync({ outcome: "ended_early", reason })}
+        onConfirm={(reason) => completeJob(job.id, { outcome: "ended_early", reason })}
         style={styles.button}
       />
     </Row>

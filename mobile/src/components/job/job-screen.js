@@ -1,4 +1,5 @@
 import { Redirect } from "expo-router";
+import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { useAdapters } from "@/adapters";
@@ -8,6 +9,7 @@ import { EmergencyButton } from "@/components/emergency/emergency-button";
 import { MapScreen } from "@/components/map-screen";
 import { Row } from "@/components/row";
 import { ReportButton } from "@/components/trust/report-button";
+import { useJobProgress } from "@/outbox/job-progress";
 
 import { AgreedPrice } from "./agreed-price";
 import { CancelJobButton } from "./cancel-job-button";
@@ -15,6 +17,7 @@ import { CancelledJobScreen } from "./cancelled-job-screen";
 import { EndJobButtons } from "./end-job-buttons";
 import { hasJobStarted, listDestinations } from "./job-route";
 import { JobStatus } from "./job-status";
+import { FailedStep, UnsentCompletion, UnsentPickUp } from "./unsent-step";
 import { useOtherParty } from "./use-other-party";
 
 /**
@@ -25,8 +28,17 @@ import { useOtherParty } from "./use-other-party";
  * @param {import("@/api/schema").JobDetail} props.job
  */
 export function JobScreen({ job, footer, children }) {
+  const { t } = useTranslation("job");
+  const { pickUpEntry, completionEntry, failedEntry, isWaiting } = useJobProgress(job.id);
+
   if (job.status === "completed") return <Redirect href={`/jobs/${job.id}/rate`} />;
   if (job.status === "cancelled") return <CancelledJobScreen job={job} />;
+
+  function renderFooter() {
+    if (failedEntry) return <FailedStep entry={failedEntry} />;
+    if (completionEntry) return <UnsentCompletion job={job} isWaiting={isWaiting} />;
+    return footer;
+  }
 
   const { pickup, stops, dropoff } = job.request;
   const origin = hasJobStarted(job) ? pickup : (job.providerPosition ?? dropoff);
@@ -36,12 +48,14 @@ export function JobScreen({ job, footer, children }) {
       headerAction={<HeaderActions job={job} />}
       mapProps={{ pickup, stops, dropoff, fitPoints: [origin, ...listDestinations(job)] }}
       mapChildren={<LiveProviderMarker job={job} />}
-      footer={footer}
+      offlineMessage={t("offline")}
+      footer={renderFooter()}
     >
+      {pickUpEntry && !completionEntry && isWaiting && <UnsentPickUp />}
       <JobStatus job={job} />
       {children}
       <AgreedPrice job={job} />
-      <EndJobButtons job={job} />
+      {!completionEntry && <EndJobButtons job={job} />}
       <Row wrap gap={0} style={styles.secondaryActions}>
         {job.allowedActions.includes("cancel") && <CancelJobButton job={job} />}
         <ReportButton job={job} />

@@ -51,3 +51,18 @@ it("deletes the copy when the upload fails", async () => {
 
   expect(file.delete).toHaveBeenCalledTimes(1);
 });
+
+it("uses a session that fails without a network", async () => {
+  const { file } = mockImage();
+
+  await uploadFile(OPTIONS);
+
+  expect(file.upload.mock.lastCall[1].sessionType).toBe("foreground");
+});
+
+it("rejects with code=photo_unreadable for a missing file", async () => {
+  const { context } = mockImage();
+  context.renderAsync = () => Promise.reject(new Error("No such file"));
+
+  await expect(uploadFile(OPTIONS)).rejects.toMatchObject({ code: "photo_unreadable" });
+});

@@ -1,33 +1,36 @@
-import { zodResolver } from "@hookform/resolvers/zod";
 import { useState } from "react";
-import { useForm } from "react-hook-form";
-import { z } from "zod";
+import { useController, useForm } from "react-hook-form";
 
-import { useIsUploading } from "@/api/files";
-import { useJobProgress } from "@/api/jobs";
 import { Button } from "@/components/button";
-import { ErrorBanner } from "@/components/error-banner";
+import { FieldMessage } from "@/components/field-message";
 import { AgreedPrice } from "@/components/job/agreed-price";
-import { PhotoField } from "@/components/photo-field";
+import { PhotoInput } from "@/components/photo-input";
 import { isShipment } from "@/components/services";
 import { Sheet } from "@/components/sheet";
+import { usePhotoPicker } from "@/components/use-photo-picker";
 import { useServiceTranslation } from "@/components/use-service-translation";
-
-const requiredProofSchema = z.object({ proofPhotoUrl: z.string("errors:proof_photo_required") });
-const optionalProofSchema = z.object({ proofPhotoUrl: z.string().nullable() });
+import { getErrorMessage } from "@/i18n/error-messages";
+import { completeJob } from "@/outbox/job-progress";
 
 /** Asks first, because completion is final. For a shipment it also takes the proof photo. */
 export function CompleteButton({ job }) {
   const { service, recipientName } = job.request;
   const { t } = useServiceTranslation(service, "providerJob", { keyPrefix: "complete" });
-  const { completeJob } = useJobProgress(job.id);
-  const isUploading = useIsUploading();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
-  const { control, handleSubmit } = useForm({
-    resolver: zodResolver(service === "parcel" ? requiredProofSchema : optionalProofSchema),
-    defaultValues: { proofPhotoUrl: null }
+  const { control, handleSubmit } = useForm({ defaultValues: { photoUri: null } });
+  const { field, fieldState } = useController({
+    control,
+    name: "photoUri",
+    rules: { required: service === "parcel" }
   });
+  const picker = usePhotoPicker({ onPick: attachPhoto });
   const closeSheet = () => setIsSheetVisible(false);
+
+  function attachPhoto(uri) {
+    field.onChange(uri);
+    // The sheet is closed when the photo arrives after a restart.
+    setIsSheetVisible(true);
+  }
 
   return (
     <>
@@ -38,20 +41,17 @@ export function CompleteButton({ job }) {
         title={recipientName ? t("recipientTitle", { name: recipientName }) : t("title")}
       >
         {isShipment(job.request) && (
-          <PhotoField
-            control={control}
-            name="proofPhotoUrl"
-            purpose="proof"
-            label={t("proof")}
-            hint={t("proofHint")}
-          />
+          <PhotoInput label={t("proof")} picker={picker} localUri={field.value}>
+            <FieldMessage
+              error={fieldState.invalid && getErrorMessage({ code: "proof_photo_required" })}
+              hint={t("proofHint")}
+            />
+          </PhotoInput>
         )}
         <AgreedPrice job={job} />
-        <ErrorBanner error={completeJob.error} />
         <Button
           label={t("confirm")}
-          loading={isUploading || completeJob.isPending}
-          onPress={handleSubmit((completion) => completeJob.mutate(completion))}
+          onPress={handleSubmit((completion) => completeJob(job.id, completion))}
         />
         <Button variant="secondary" label={t("keep")} onPress={closeSheet} />
       </Sheet>

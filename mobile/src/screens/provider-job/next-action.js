@@ -1,9 +1,10 @@
 import { useTranslation } from "react-i18next";
 
-import { useJobAction, useJobProgress } from "@/api/jobs";
+import { useJobAction } from "@/api/jobs";
 import { Button } from "@/components/button";
 import { isJobUpcoming } from "@/components/job/job-phase";
 import { SetOffButton } from "@/components/job/set-off-button";
+import { markPickedUp } from "@/outbox/job-progress";
 import { setPassedStopCount, usePassedStopCount } from "@/state/ride-progress-store";
 
 import { CompleteButton } from "./complete-button";
@@ -33,8 +34,7 @@ function ArriveButton({ job }) {
 
 function PickUpButton({ job }) {
   const { t } = useTranslation("providerJob");
-  const { markPickedUp } = useJobProgress(job.id);
-  return <Button label={t("pickUp")} onPress={() => markPickedUp.mutateAsync()} />;
+  return <Button label={t("pickUp")} onPress={() => markPickedUp(job.id)} />;
 }
 
 function PassStopButton({ job, stopNumber }) {

@@ -11,13 +11,15 @@ import { RequestNotes } from "@/components/request-notes";
 import { RouteSummary } from "@/components/route-summary";
 import { isShipment } from "@/components/services";
 import { ShipmentCard } from "@/components/shipment/shipment-card";
+import { useOptimisticJob } from "@/outbox/job-progress";
 
 import { NavigationCard } from "./navigation-card";
 import { NextAction } from "./next-action";
 
 /** @param {{ job: import("@/api/schema").JobDetail }} props */
-export function ProviderJobScreen({ job }) {
+export function ProviderJobScreen({ job: confirmedJob }) {
   const { t } = useTranslation("providerJob");
+  const job = useOptimisticJob(confirmedJob);
   const { request } = job;
   // Deactivation rejects when Android has already destroyed the activity.
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
