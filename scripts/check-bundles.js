@@ -4,6 +4,8 @@ const { readFileSync, statSync } = require("node:fs");
 const path = require("node:path");
 
 const MAX_BUNDLE_BYTES = 7_500_000;
+// The root of zod is Zod 4, which bundles all its locales. The app imports "zod/v3".
+const OVERSIZED_SOURCE = /\/zod\/v4\/|\/lucide-react-native\.m?js$/;
 const NON_PRODUCTION_SOURCE = /^\/mobile\/(dev|test)\/|^\/mobile\/.*__tests__/;
 
 const outputDirectory = path.join(__dirname, "..", "mobile", "dist");
@@ -19,7 +21,7 @@ for (const platform of ["android", "ios"]) {
 
   assert(sources.includes("/mobile/index.js"), `the ${platform} bundle lacks the production entry`);
   assert.deepEqual(
-    sources.filter((source) => NON_PRODUCTION_SOURCE.test(source)),
+    sources.filter((source) => NON_PRODUCTION_SOURCE.test(source) || OVERSIZED_SOURCE.test(source)),
     []
   );
   assert(size < MAX_BUNDLE_BYTES, `${platform}: size=${size} exceeds ${MAX_BUNDLE_BYTES} bytes`);

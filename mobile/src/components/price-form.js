@@ -1,7 +1,7 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useController, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { z } from "zod";
+import { z } from "zod/v3";
 
 import { getErrorMessage } from "@/i18n/error-messages";
 
@@ -14,9 +14,13 @@ export function PriceForm({ label, submitLabel, initialPrice, min, max, onSubmit
   const { t } = useTranslation();
   const { formatPrice } = useFormats();
   const rangeMessage = t("priceRange", { min: formatPrice(min), max: formatPrice(max) });
+  const priceSchema = z
+    .number({ message: rangeMessage })
+    .min(min, rangeMessage)
+    .max(max, rangeMessage);
   const { control, handleSubmit, setError } = useForm({
     defaultValues: { price: initialPrice },
-    resolver: zodResolver(z.object({ price: z.number(rangeMessage).min(min).max(max) }))
+    resolver: zodResolver(z.object({ price: priceSchema }))
   });
   const { field, fieldState } = useController({ control, name: "price" });
 

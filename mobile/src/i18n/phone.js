@@ -1,4 +1,4 @@
-import { parsePhoneNumberFromString } from "libphonenumber-js";
+import { parsePhoneNumberFromString } from "libphonenumber-js/min";
 
 /**
  * Returns the typed number in E.164, or null if it is not a valid number. A number without an

@@ -1,4 +1,4 @@
-import { z } from "zod";
+import { z } from "zod/v3";
 
 import { formatPhone, parsePhoneInput } from "@/i18n/phone";
 
@@ -12,7 +12,7 @@ const nameSchema = z
   .max(MAX_NAME_LENGTH, "profile:nameTooLong");
 
 export const identitySchema = z.object({
-  photoUrl: z.string("profile:photoRequired"),
+  photoUrl: z.string({ message: "profile:photoRequired" }),
   name: nameSchema
 });
 
@@ -21,7 +21,7 @@ export function createPhoneSchema(country) {
   return z
     .string()
     .transform((text) => parsePhoneInput(text, country))
-    .pipe(z.string("common:invalidPhone"));
+    .pipe(z.string({ message: "common:invalidPhone" }));
 }
 
 export function createContactsSchema(country) {

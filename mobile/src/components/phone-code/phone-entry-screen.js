@@ -4,7 +4,7 @@ import { getCountryCallingCode } from "libphonenumber-js";
 import { useState } from "react";
 import { useForm, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { z } from "zod";
+import { z } from "zod/v3";
 
 import { useConfig } from "@/api/config";
 

@@ -1,5 +1,5 @@
 import dayjs from "dayjs";
-import { z } from "zod";
+import { z } from "zod/v3";
 
 import { getServerTime } from "@/api/server-clock";
 
@@ -26,10 +26,10 @@ export const deliverySchema = z.object({
 });
 
 export const loadSchema = deliverySchema.extend({
-  sizeClass: z.enum(SIZE_CLASSES, "shipment:size.required"),
+  sizeClass: z.enum(SIZE_CLASSES, { message: "shipment:size.required" }),
   weightKg: z
-    .number("shipment:weight.invalid")
-    .positive()
+    .number({ message: "shipment:weight.invalid" })
+    .positive("shipment:weight.invalid")
     .max(MAX_WEIGHT_KG, "shipment:weight.tooHeavy"),
   scheduledAt: z.string().refine(isInScheduleRange, "shipment:schedule.outOfRange").nullable()
 });

@@ -3,7 +3,7 @@ import { Redirect } from "expo-router";
 import { useState } from "react";
 import { useForm, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { z } from "zod";
+import { z } from "zod/v3";
 
 import { usePhotoPicker } from "@/components/use-photo-picker";
 
@@ -25,7 +25,7 @@ const SHAPES = {
 
 const documentSchema = z.object({ photoUri: z.string() });
 const expiringDocumentSchema = documentSchema.extend({
-  expiresAt: z.string("onboarding:review.expiryRequired")
+  expiresAt: z.string({ message: "onboarding:review.expiryRequired" })
 });
 
 export function DocumentScreen({ type }) {

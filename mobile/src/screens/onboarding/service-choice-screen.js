@@ -3,7 +3,7 @@ import Square from "lucide-react-native/icons/square";
 import SquareCheck from "lucide-react-native/icons/square-check";
 import { useController, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { z } from "zod";
+import { z } from "zod/v3";
 
 import { useUpdateProvider } from "@/api/provider";
 import { Button } from "@/components/button";

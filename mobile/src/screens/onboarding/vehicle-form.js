@@ -1,4 +1,4 @@
-import { z } from "zod";
+import { z } from "zod/v3";
 
 import { VEHICLE_DOCUMENT_TYPES } from "@/components/verification/checklist";
 import { parseWeightInput } from "@/i18n/number-input";
@@ -20,9 +20,13 @@ export const vehicleSchema = z.object({
   capacityKg: z
     .string()
     .transform(parseWeightInput)
-    .pipe(z.int("onboarding:vehicle.errors.capacity").min(1).max(MAX_CAPACITY_KG)),
-  photoUrl: z.string("onboarding:vehicle.errors.photo")
+    .refine(isValidCapacity, "onboarding:vehicle.errors.capacity"),
+  photoUrl: z.string({ message: "onboarding:vehicle.errors.photo" })
 });
+
+function isValidCapacity(capacityKg) {
+  return Number.isInteger(capacityKg) && capacityKg >= 1 && capacityKg <= MAX_CAPACITY_KG;
+}
 
 /** Converts the saved `vehicle`, or null, to the form's values. */
 export function getVehicleValues(vehicle) {

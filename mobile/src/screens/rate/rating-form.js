@@ -2,7 +2,7 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { useController, useForm } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
 import { toast } from "sonner-native";
-import { z } from "zod";
+import { z } from "zod/v3";
 
 import { useRateJob } from "@/api/jobs";
 import { AppText } from "@/components/app-text";

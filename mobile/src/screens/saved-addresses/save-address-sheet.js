@@ -5,7 +5,7 @@ import MapPin from "lucide-react-native/icons/map-pin";
 import { useState } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { z } from "zod";
+import { z } from "zod/v3";
 
 import { useSaveAddress } from "@/api/addresses";
 import { Button } from "@/components/button";
