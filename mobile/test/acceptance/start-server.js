@@ -1,10 +1,10 @@
 const { spawn } = require("node:child_process");
 const { once } = require("node:events");
 const net = require("node:net");
-const path = require("node:path");
 const { setTimeout: delay } = require("node:timers/promises");
 
-const PYTHON_LAUNCHER = path.join(__dirname, "../../../scripts/python.js");
+const { PYTHON_LAUNCHER } = require("./python-launcher");
+
 const STARTUP_TIMEOUT_MS = 90_000;
 const POLL_INTERVAL_MS = 200;
 
