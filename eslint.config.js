@@ -10,7 +10,7 @@ const globals = require("globals");
 const APP_LAYERS = [
   ["navigation"],
   ["screens"],
-  ["components", "location", "outbox", "realtime"],
+  ["components", "location", "notifications", "outbox", "realtime"],
   ["api"],
   ["state"],
   ["design", "i18n"]
@@ -58,7 +58,7 @@ module.exports = defineConfig([
     rules: { "import/no-restricted-paths": ["error", { basePath: __dirname, zones: IMPORT_ZONES }] }
   },
   {
-    files: ["**/*.config.js", "e2e/**", "scripts/**", "mobile/test/**"],
+    files: ["**/*.config.js", "e2e/**", "scripts/**", "mobile/{plugins,test}/**"],
     languageOptions: { globals: globals.node }
   },
   {
