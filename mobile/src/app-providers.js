@@ -13,14 +13,12 @@ import { queryClient } from "@/api/query-client";
 import { colors } from "@/design/tokens";
 import { SessionServices } from "@/session-services";
 import { restoreAuth, useAuthStore } from "@/state/auth-store";
-import { configureSecureStorage } from "@/state/secure-storage";
 
 /** @param {{ adapters: import("@/adapters").Adapters, children: React.ReactNode }} props */
 export function AppProviders({ adapters, children }) {
   const token = useAuthStore((state) => state.token);
 
   useEffect(() => {
-    configureSecureStorage(adapters.secureStore);
     restoreAuth();
     const subscription = AppState.addEventListener("change", (appState) => {
       const isForeground = appState === "active";
@@ -29,7 +27,7 @@ export function AppProviders({ adapters, children }) {
       if (isForeground) restoreAuth();
     });
     return () => subscription.remove();
-  }, [adapters.secureStore]);
+  }, []);
 
   return (
     <GestureHandlerRootView style={styles.root}>

@@ -1,12 +1,11 @@
 import { useEffect } from "react";
 
-import { useAdapters } from "@/adapters";
 import { startCachePersistence } from "@/api/cache-persistence";
 import { useJob, useOpenJobs } from "@/api/jobs";
 import { useMessages, useThread } from "@/api/threads";
-import { useLocationSharing } from "@/location/use-location-sharing";
-import { usePositionReporting } from "@/location/use-position-reporting";
-import { configureOutbox } from "@/outbox/outbox";
+import { useLocationTracking } from "@/location/use-location-tracking";
+import { syncReminders } from "@/notifications/reminders";
+import { useNotificationPermission } from "@/notifications/use-notification-permission";
 import { startOutboxRetries } from "@/outbox/retries";
 import { startRealtime } from "@/realtime/connection";
 
@@ -15,18 +14,20 @@ import { startRealtime } from "@/realtime/connection";
  * tree, so that the queries it observes re-render no screen.
  */
 export function SessionServices({ token }) {
-  const { uploadFile } = useAdapters();
-  const { data: customerJobs = [] } = useOpenJobs("customer");
-  const { data: providerJobs = [] } = useOpenJobs("provider");
+  const { data: customerJobs } = useOpenJobs("customer");
+  const { data: providerJobs } = useOpenJobs("provider");
+  const canNotify = useNotificationPermission().status === "granted";
 
   useEffect(() => startRealtime(token), [token]);
-  useEffect(() => {
-    configureOutbox(uploadFile);
-    return startOutboxRetries();
-  }, [uploadFile]);
+  useEffect(() => startOutboxRetries(), []);
   useEffect(() => startCachePersistence(), []);
-  usePositionReporting();
+  useLocationTracking();
+  useEffect(() => {
+    if (canNotify && customerJobs && providerJobs)
+      syncReminders([...customerJobs, ...providerJobs]);
+  }, [customerJobs, providerJobs, canNotify]);
 
+  if (!customerJobs || !providerJobs) return null;
   const activeJobs = [...customerJobs, ...providerJobs].filter((job) => job.isActive);
   return activeJobs.map(({ id, threadId }) => (
     <ActiveJobServices key={id} jobId={id} threadId={threadId} />
@@ -35,9 +36,8 @@ export function SessionServices({ token }) {
 
 /** Observes a job and its chat, which keeps them current and in the persisted cache. */
 function ActiveJobServices({ jobId, threadId }) {
-  const { data: job } = useJob(jobId);
+  useJob(jobId);
   useThread(threadId);
   useMessages(threadId);
-  useLocationSharing(job);
   return null;
 }

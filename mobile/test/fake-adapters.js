@@ -1,25 +1,39 @@
 import { useEffect, useEffectEvent, useImperativeHandle } from "react";
 import { View } from "react-native";
 
+import { registerBackgroundServices } from "@/background-services";
+
 import { TEATRO_SOLIS } from "./factories";
 
-/** @returns {import("@/adapters").Adapters} */
+/**
+ * Creates the adapters and registers them, as an entry point does when the process starts.
+ *
+ * @returns {import("@/adapters").Adapters}
+ */
 export function createFakeAdapters(overrides = {}) {
-  return {
+  const adapters = {
     map: { MapView: FakeMapView, ProviderMarker: FakeProviderMarker },
     location: createFakeLocation(),
+    pushGateway: createFakePushGateway(),
     secureStore: createFakeSecureStore(),
     uploadFile: jest.fn(async () => ({ status: 201, body: '{"url": "/files/uploaded"}' })),
+    photoStore: {
+      savePhoto: jest.fn((uri) => uri),
+      deletePhoto: jest.fn(),
+      deleteAllPhotos: jest.fn()
+    },
     camera: createFakeCamera(),
     DatePicker: FakeDatePicker,
     ...overrides
   };
+  registerBackgroundServices(adapters);
+  return adapters;
 }
 
 /** `promptResult` is the user's answer to the prompt. `setPermission` is a change in settings. */
 function createFakePermission({
   permission = "granted",
-  promptResult = permission === "denied" ? "denied" : "granted"
+  promptResult = permission === "undetermined" ? "granted" : permission
 }) {
   let status = permission;
   return {
@@ -34,26 +48,54 @@ function createFakePermission({
   };
 }
 
-/** `moveTo` emits a position. */
+/** `isUpdating: true` stands for updates that an earlier process started. */
 export function createFakeLocation({
   position = { lat: TEATRO_SOLIS.lat, lng: TEATRO_SOLIS.lng },
+  isUpdating = false,
   ...permissionOptions
 } = {}) {
-  const state = { position };
-  const listeners = new Set();
-  return {
+  const location = {
     ...createFakePermission(permissionOptions),
-    getCurrentPosition: async () => state.position,
-    async watchPosition(_options, onPosition) {
-      listeners.add(onPosition);
-      onPosition(state.position);
-      return { remove: () => listeners.delete(onPosition) };
+    position,
+    isUpdating,
+    getCurrentPosition: async () => location.position,
+    defineTask(onFixes) {
+      location.runTask = onFixes;
     },
-    moveTo(newPosition) {
-      state.position = newPosition;
-      listeners.forEach((listener) => listener(newPosition));
+    async startUpdates() {
+      location.isUpdating = true;
+      location.moveTo(location.position);
+    },
+    async stopUpdates() {
+      location.isUpdating = false;
+    },
+    /** Emits a fix while updates run, and resolves when the task has finished. */
+    async moveTo(newPosition) {
+      location.position = newPosition;
+      if (location.isUpdating) await location.runTask([{ ...newPosition, timestamp: Date.now() }]);
     }
   };
+  return location;
+}
+
+/** `payloads` holds the current notifications by id. `launchPath` is a press on a cold start. */
+export function createFakePushGateway({ launchPath, ...permissionOptions } = {}) {
+  const payloads = new Map();
+  const pushGateway = {
+    ...createFakePermission(permissionOptions),
+    payloads,
+    register: jest.fn(() => pushGateway.getPermission()),
+    unregister: async () => payloads.clear(),
+    send: jest.fn(async (_userId, payload) => void payloads.set(payload.id, payload)),
+    cancel: async (id) => void payloads.delete(id),
+    listScheduledIds: async () => [...payloads.keys()].filter((id) => payloads.get(id).showAt),
+    subscribeToPress(listener) {
+      pushGateway.emitPress = listener;
+      if (launchPath) listener(launchPath);
+      return () => {};
+    }
+  };
+  return pushGateway;
 }
 
 export function createFakeSecureStore() {

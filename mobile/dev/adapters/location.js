@@ -10,6 +10,8 @@ const TICK_INTERVAL_MS = 1000;
 // About 45 m, so that a trip across the city centre takes two minutes.
 const DEGREES_PER_TICK = 0.00045;
 
+let runTask;
+let tickTimer = null;
 let movedPosition = null;
 const visitedStops = new Set();
 
@@ -23,15 +25,27 @@ export const location = {
   requestPermission: async () => "granted",
   getCurrentPosition: async () => getPosition(),
 
-  async watchPosition(_options, onPosition) {
-    onPosition(getPosition());
-    const timer = setInterval(() => {
+  defineTask(onFixes) {
+    runTask = onFixes;
+  },
+
+  async startUpdates() {
+    emitFix();
+    tickTimer ??= setInterval(() => {
       advancePosition();
-      onPosition(getPosition());
+      emitFix();
     }, TICK_INTERVAL_MS);
-    return { remove: () => clearInterval(timer) };
+  },
+
+  async stopUpdates() {
+    clearInterval(tickTimer);
+    tickTimer = null;
   }
 };
+
+function emitFix() {
+  runTask([{ ...getPosition(), timestamp: Date.now() }]);
+}
 
 function getPosition() {
   return movedPosition ?? START_POSITIONS[useRoleStore.getState().role];

@@ -44,11 +44,15 @@ export async function updateAvailability(availability) {
   await cacheProvider(await api.put("/provider/availability", availability));
 }
 
+/** @returns {Promise<import("./schema").RequestDetail[]>} */
+export async function fetchNearbyRequests({ signal } = {}) {
+  return (await api.get("/provider/requests", { signal })).items;
+}
+
 export function useNearbyRequests({ enabled }) {
   return useQuery({
     queryKey: queryKeys.nearbyRequests,
-    /** @returns {Promise<import("./schema").RequestDetail[]>} */
-    queryFn: async ({ signal }) => (await api.get("/provider/requests", { signal })).items,
+    queryFn: fetchNearbyRequests,
     enabled,
     // Events cover new and closed requests, but not those that the provider drives toward.
     refetchInterval: NEARBY_REFETCH_INTERVAL_MS

@@ -1,8 +1,13 @@
 import { Stack } from "expo-router";
 
+import { useInterruptedPickNavigation } from "@/components/interrupted-pick";
+
+import { useNotificationNavigation } from "./use-notification-navigation";
 import { useOpenWorkNavigation } from "./use-open-work-navigation";
 
 export function SignedInLayout() {
-  useOpenWorkNavigation();
+  const notificationPress = useNotificationNavigation();
+  useOpenWorkNavigation(notificationPress);
+  useInterruptedPickNavigation();
   return <Stack screenOptions={{ headerShown: false }} />;
 }

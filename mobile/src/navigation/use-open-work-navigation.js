@@ -5,15 +5,19 @@ import { useActiveProviderJob, useOpenJobs } from "@/api/jobs";
 import { useOpenRequests } from "@/api/requests";
 import { setRole, useRoleStore } from "@/state/role-store";
 
-/** Opens the user's work in progress. Call it once, in the layout of the signed-in screens. */
-export function useOpenWorkNavigation() {
+/**
+ * Opens the user's work in progress. Call it once, in the layout of the signed-in screens.
+ *
+ * @param {import("./use-notification-navigation").NotificationPress | null} notificationPress
+ */
+export function useOpenWorkNavigation(notificationPress) {
   const providerJob = useActiveProviderJob();
-  useProviderJobNavigation(providerJob);
+  useProviderJobNavigation(providerJob, notificationPress);
   useCustomerResume({ hasProviderJob: Boolean(providerJob) });
 }
 
 /** Opens a provider's active job once: when their offer is accepted, or after a restart. */
-function useProviderJobNavigation(job) {
+function useProviderJobNavigation(job, press) {
   const pathname = usePathname();
   const openedJobId = useRef(null);
 
@@ -22,10 +26,13 @@ function useProviderJobNavigation(job) {
     openedJobId.current = job.id;
     setRole("provider");
 
+    // After a cold start the job can load late. It must not cover the screen that a press opened.
+    if (press?.path === pathname && press.serverTime > Date.parse(job.assignedAt)) return;
+
     const jobPath = `/jobs/${job.id}`;
     // The screen of the job's request redirects to the job by itself.
     if (pathname !== jobPath && pathname !== `/nearby/${job.requestId}`) router.push(jobPath);
-  }, [job, pathname]);
+  }, [job, pathname, press]);
 }
 
 /** After a restart, opens a customer's active job or open request, unless they have navigated. */

@@ -5,7 +5,8 @@
  * @param {object} options
  * @param {(since: number) => Promise<import("@/api/schema").EventPage>} options.fetchEvents
  * @param {(event: { id: number, type: string, data: object }) => void} options.onEvent
- * @param {() => void} options.onResync Called when the missed events cannot be replayed.
+ * @param {(eventId: number) => void} options.onResync
+ *   Called when the events up to `eventId` cannot be replayed.
  * @param {number | null} [options.initialEventId] The id of the last event already applied.
  */
 export function createEventReplay({ fetchEvents, onEvent, onResync, initialEventId = null }) {
@@ -17,7 +18,7 @@ export function createEventReplay({ fetchEvents, onEvent, onResync, initialEvent
   function resyncAt(eventId) {
     appliedEventId = eventId;
     announcedEventId = eventId;
-    onResync();
+    onResync(eventId);
   }
 
   function applyIfNext(event) {

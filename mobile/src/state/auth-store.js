@@ -3,7 +3,7 @@ import { create } from "zustand";
 import { clearJobPins, restoreJobPins } from "@/state/job-pin-store";
 import { clearRequestDraft } from "@/state/request-draft-store";
 import { clearRole, restoreRole } from "@/state/role-store";
-import { readSecureValue, writeSecureValue } from "@/state/secure-storage";
+import { isSecureValueMissing, readSecureValue, writeSecureValue } from "@/state/secure-storage";
 
 export const SESSION_KEY = "session";
 
@@ -20,10 +20,20 @@ export const useAuthStore = create(
   () => ({ status: "restoring", token: null, userId: null })
 );
 
+export function isSignedIn() {
+  return useAuthStore.getState().status === "signedIn";
+}
+
+/** Distinguishes a signed-out user from a session that a locked phone cannot read. */
+export function isSessionMissing() {
+  return isSecureValueMissing(SESSION_KEY);
+}
+
 /** Loads the stored session. An unreadable store is left intact, so a later call can succeed. */
 export async function restoreAuth() {
+  if (isSignedIn()) return;
   const session = await readSecureValue(SESSION_KEY);
-  if (useAuthStore.getState().status === "signedIn") return;
+  if (isSignedIn()) return;
   if (session) await activateSession(session);
   else useAuthStore.setState({ status: "signedOut" });
 }

@@ -18,6 +18,15 @@ export async function readSecureValue(key) {
   }
 }
 
+/** Returns false while the store is unavailable, because it may then still hold a value. */
+export async function isSecureValueMissing(key) {
+  try {
+    return (await secureStore.getItem(key)) === null;
+  } catch {
+    return false;
+  }
+}
+
 /**
  * Stores `value` at `key`, or deletes the key for null. It never rejects: callers also hold the
  * value in memory, and a failed write must not undo an action that the server has completed.

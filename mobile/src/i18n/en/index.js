@@ -7,8 +7,10 @@ import history from "./history.json";
 import home from "./home.json";
 import job from "./job.json";
 import newRequest from "./new-request.json";
+import notifications from "./notifications.json";
 import offers from "./offers.json";
 import onboarding from "./onboarding.json";
+import permissions from "./permissions.json";
 import profile from "./profile.json";
 import providerHome from "./provider-home.json";
 import providerJob from "./provider-job.json";
@@ -29,8 +31,10 @@ export const en = {
   home,
   job,
   newRequest,
+  notifications,
   offers,
   onboarding,
+  permissions,
   profile,
   providerHome,
   providerJob,

@@ -6,9 +6,10 @@ import { useOpenJobs } from "@/api/jobs";
 import { useOpenRequests } from "@/api/requests";
 import { AppText } from "@/components/app-text";
 import { Card } from "@/components/card";
-import { ErrorBanner } from "@/components/error-banner";
+import { LoadErrorBanner } from "@/components/connection-banner";
 import { getJobPhase } from "@/components/job/job-phase";
 import { ListRow } from "@/components/list-row";
+import { NotificationPermissionBanner } from "@/components/notification-permission-banner";
 import { SERVICE_ICONS } from "@/components/services";
 import { useFormats } from "@/components/use-formats";
 import { spacing } from "@/design/tokens";
@@ -18,10 +19,11 @@ export function OpenWorkList() {
   const { t } = useTranslation("home");
   const jobs = useOpenJobs("customer");
   const requests = useOpenRequests();
+  const hasOpenWork = jobs.data?.length > 0 || requests.data?.length > 0;
 
   return (
     <>
-      <ErrorBanner
+      <LoadErrorBanner
         error={jobs.error ?? requests.error}
         onRetry={() => Promise.all([jobs.refetch(), requests.refetch()])}
       />
@@ -45,6 +47,7 @@ export function OpenWorkList() {
           isScheduled={request.scheduledAt !== null}
         />
       ))}
+      {hasOpenWork && <NotificationPermissionBanner role="customer" />}
     </>
   );
 }

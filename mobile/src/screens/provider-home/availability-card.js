@@ -7,6 +7,7 @@ import { Banner } from "@/components/banner";
 import { Card } from "@/components/card";
 import { ListRow } from "@/components/list-row";
 import { LocationPermissionBanner } from "@/components/location-permission-banner";
+import { NotificationPermissionBanner } from "@/components/notification-permission-banner";
 import { VerificationNotice } from "@/components/verification/verification-notice";
 import { colors, spacing } from "@/design/tokens";
 import { getErrorMessage } from "@/i18n/error-messages";
@@ -53,6 +54,7 @@ export function AvailabilityCard({ provider }) {
         />
       </Card>
       {isEligible && <LocationPermissionBanner message={t("locationNeeded")} />}
+      {provider.online && <NotificationPermissionBanner role="provider" />}
       {provider.positionTimedOut && !isOnline && <Banner message={t("positionTimedOut")} />}
       {error && (
         <Banner

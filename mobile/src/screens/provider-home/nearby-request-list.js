@@ -13,6 +13,7 @@ import { EmptyState } from "@/components/empty-state";
 import { QueryState } from "@/components/query-state";
 import { TabList } from "@/components/tab-list";
 import { spacing } from "@/design/tokens";
+import { useMarkRequestsSeen } from "@/notifications/request-notifications";
 
 import { AvailabilityCard } from "./availability-card";
 import { NearbyRequestCard } from "./nearby-request-card";
@@ -24,6 +25,7 @@ export function NearbyRequestList({ provider }) {
   const activeJob = useActiveProviderJob();
   const isAvailable = provider.online && !activeJob;
   const requestsQuery = useNearbyRequests({ enabled: isAvailable });
+  useMarkRequestsSeen(requestsQuery.data);
 
   return (
     <TabList

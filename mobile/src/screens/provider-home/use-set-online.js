@@ -4,7 +4,7 @@ import { useAdapters } from "@/adapters";
 import { updateAvailability } from "@/api/provider";
 import { useLocationPermission } from "@/location/use-location-permission";
 
-/** A mutation that takes a boolean. A provider who refuses the location permission stays offline. */
+/** A mutation that takes a boolean. A provider without a precise location stays offline. */
 export function useSetOnline() {
   const { location } = useAdapters();
   const { requestPermission } = useLocationPermission();

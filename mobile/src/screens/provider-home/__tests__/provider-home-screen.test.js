@@ -1,8 +1,9 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
 import { ProviderHomeScreen } from "@/screens/provider-home/provider-home-screen";
+import { isRequestSeen } from "@/state/seen-events-store";
 import { buildJob, buildOffer, buildPage, buildProvider, buildRequest } from "@test/factories";
-import { createFakeLocation } from "@test/fake-adapters";
+import { createFakeLocation, createFakePushGateway } from "@test/fake-adapters";
 import { fakeApi } from "@test/fake-api";
 import { emitEvent } from "@test/fake-web-socket";
 import { pressButton, pressElement } from "@test/interactions";
@@ -13,6 +14,7 @@ const AVAILABILITY_ROUTE = "PUT /provider/availability";
 async function renderProviderHome({
   requests = [],
   location = createFakeLocation(),
+  pushGateway = createFakePushGateway(),
   ...fields
 } = {}) {
   const provider = buildProvider(fields);
@@ -20,7 +22,10 @@ async function renderProviderHome({
   fakeApi.on("GET /provider/requests", buildPage(requests));
   fakeApi.on("PUT /provider", ({ body }) => ({ ...provider, ...body }));
   fakeApi.on(AVAILABILITY_ROUTE, ({ body }) => ({ ...provider, online: body.online }));
-  await renderScreen(<ProviderHomeScreen />, { role: "provider", adapters: { location } });
+  await renderScreen(<ProviderHomeScreen />, {
+    role: "provider",
+    adapters: { location, pushGateway }
+  });
   await screen.findByRole("switch");
 }
 
@@ -43,6 +48,26 @@ describe("the online toggle", () => {
 
     await screen.findByRole("button", { name: "Open settings" });
     expect(fakeApi.getRequests(AVAILABILITY_ROUTE)).toEqual([]);
+  });
+
+  it.each(["approximate", "servicesOff"])(
+    "stays offline with location status %j",
+    async (permission) => {
+      await renderProviderHome({ online: false, location: createFakeLocation({ permission }) });
+
+      await pressElement("switch", "Online");
+
+      expect(fakeApi.getRequests(AVAILABILITY_ROUTE)).toEqual([]);
+    }
+  );
+
+  it("goes online with a warning when notifications are denied", async () => {
+    const pushGateway = createFakePushGateway({ permission: "denied" });
+    await renderProviderHome({ online: false, pushGateway });
+
+    await pressElement("switch", "Online");
+
+    expect(await screen.findByText(/Notifications are off/)).toBeOnTheScreen();
   });
 
   it("explains that no position is available", async () => {
@@ -108,6 +133,12 @@ describe("the nearby requests", () => {
     await emitEvent("request.new", { ...request, offeredPrice: 29000 });
 
     await waitFor(() => expect(screen.getByText(/^\$/)).toHaveTextContent("$290"));
+  });
+
+  it("marks a listed request as seen, so that the background task does not notify of it", async () => {
+    await renderProviderHome({ requests: [buildRequest({ id: "r1" })] });
+
+    await waitFor(() => expect(isRequestSeen("r1")).toBe(true));
   });
 
   it("removes a closed request", async () => {

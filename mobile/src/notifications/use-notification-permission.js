@@ -1,0 +1,7 @@
+import { useAdapters } from "@/adapters";
+import { queryKeys } from "@/api/query-keys";
+import { usePermission } from "@/components/use-permission";
+
+export function useNotificationPermission() {
+  return usePermission(queryKeys.notificationPermission, useAdapters().pushGateway);
+}
