@@ -1,7 +1,7 @@
-import AsyncStorage from "@react-native-async-storage/async-storage";
 import { createStore } from "zustand";
 
 import { subscribeToSessionStart } from "@/state/auth-store";
+import { readStoredValue, writeStoredValue } from "@/state/json-storage";
 
 const STORAGE_KEY = "serverClockOffsetMs";
 // The Date header is truncated to whole seconds, so a smaller change in the offset is noise.
@@ -22,9 +22,7 @@ export function syncServerClock(dateHeader) {
 
   const offsetMs = hasChanged ? measuredOffsetMs : previous.offsetMs;
   serverClockStore.setState({ offsetMs, isMeasured: true });
-  AsyncStorage.setItem(STORAGE_KEY, String(offsetMs)).catch((error) =>
-    console.warn("Clock offset write failed", error)
-  );
+  writeStoredValue(STORAGE_KEY, offsetMs);
 }
 
 /** Returns the server's time in epoch milliseconds, however the device clock is set. */
@@ -33,6 +31,6 @@ export function getServerTime() {
 }
 
 async function restoreOffset() {
-  const offsetMs = Number(await AsyncStorage.getItem(STORAGE_KEY));
+  const offsetMs = (await readStoredValue(STORAGE_KEY)) ?? 0;
   if (!serverClockStore.getState().isMeasured) serverClockStore.setState({ offsetMs });
 }

@@ -1,8 +1,8 @@
-import AsyncStorage from "@react-native-async-storage/async-storage";
 import { create } from "zustand";
 import { useShallow } from "zustand/react/shallow";
 
 import { subscribeToSessionStart, subscribeToSignOut } from "@/state/auth-store";
+import { readStoredValue, writeStoredValue } from "@/state/json-storage";
 
 /**
  * @typedef {object} OutboxEntry
@@ -57,26 +57,17 @@ async function writeEntries(update) {
 
   const newEntries = update(entries);
   useOutboxStore.setState({ entries: newEntries });
-  try {
-    await AsyncStorage.setItem(getStorageKey(userId), JSON.stringify(newEntries));
-  } catch (error) {
-    console.warn("Outbox write failed", error);
-  }
+  await writeStoredValue(getStorageKey(userId), newEntries);
 }
 
 async function restoreOutbox(userId) {
-  let entries = [];
-  try {
-    entries = JSON.parse(await AsyncStorage.getItem(getStorageKey(userId))) ?? [];
-  } catch (error) {
-    console.warn("Outbox read failed", error);
-  }
+  const entries = (await readStoredValue(getStorageKey(userId))) ?? [];
   if (useOutboxStore.getState().userId !== userId) useOutboxStore.setState({ userId, entries });
 }
 
 function clearOutbox(userId) {
   useOutboxStore.setState(useOutboxStore.getInitialState());
-  AsyncStorage.removeItem(getStorageKey(userId));
+  writeStoredValue(getStorageKey(userId), null);
 }
 
 function getStorageKey(userId) {

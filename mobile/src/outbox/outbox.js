@@ -1,31 +1,44 @@
 import { randomUUID } from "expo-crypto";
 
 import { postFile } from "@/api/files";
+import { subscribeToSignOut } from "@/state/auth-store";
 
 import { OUTBOX_HANDLERS } from "./handlers";
-import { addEntry, listQueuedEntries, removeEntry, updateEntry } from "./outbox-store";
+import {
+  addEntry,
+  listQueuedEntries,
+  removeEntry,
+  updateEntry,
+  useOutboxStore
+} from "./outbox-store";
 
 /** The promise of each queue that is being sent, by queue key. */
 const activeFlushes = new Map();
 let uploadFile;
+let photoStore;
+
+subscribeToSignOut(() => photoStore?.deleteAllPhotos());
 
 /**
- * Sets the adapter for code that runs outside React. Call it before any flush.
+ * Sets the adapters for code that runs outside React. Call it before any flush.
  *
- * @param {import("@/adapters").UploadFileAdapter} adapter
+ * @param {import("@/adapters").UploadFileAdapter} uploadFileAdapter
+ * @param {import("@/adapters").PhotoStoreAdapter} photoStoreAdapter
  */
-export function configureOutbox(adapter) {
-  uploadFile = adapter;
+export function configureOutbox(uploadFileAdapter, photoStoreAdapter) {
+  uploadFile = uploadFileAdapter;
+  photoStore = photoStoreAdapter;
 }
 
 /**
  * Stores a write and starts to send it. It resolves after the first attempt, and never rejects.
  *
  * @param {keyof typeof OUTBOX_HANDLERS} kind
- * @param {object} payload Serializable as JSON.
+ * @param {object} write Serializable as JSON.
  */
-export async function enqueueWrite(kind, payload) {
+export async function enqueueWrite(kind, write) {
   const id = randomUUID();
+  const payload = { ...write, photoUri: write.photoUri && photoStore.savePhoto(write.photoUri) };
   const queueKey = OUTBOX_HANDLERS[kind].getQueueKey({ ...payload, id });
   const entry = { id, kind, queueKey, payload, photoUrl: null, failureCount: 0, error: null };
   await Promise.all([addEntry(entry), flushOutbox()]);
@@ -39,7 +52,7 @@ export async function retryEntry(id) {
 
 /** Removes an unsent entry, and starts to send those that waited for it. */
 export function discardEntry(id) {
-  removeEntry(id);
+  removeEntryAndPhoto(id);
   flushOutbox();
 }
 
@@ -56,7 +69,7 @@ async function flushQueue(queueKey) {
   for (let entry = findNextEntry(queueKey); entry; entry = findNextEntry(queueKey)) {
     try {
       await sendEntry(entry);
-      await removeEntry(entry.id);
+      await removeEntryAndPhoto(entry.id);
     } catch (error) {
       if (error.isTransient || error.code === "rate_limited") {
         await updateEntry(entry.id, { failureCount: entry.failureCount + 1 });
@@ -67,6 +80,12 @@ async function flushQueue(queueKey) {
     }
   }
   activeFlushes.delete(queueKey);
+}
+
+async function removeEntryAndPhoto(id) {
+  const entry = useOutboxStore.getState().entries.find((candidate) => candidate.id === id);
+  await removeEntry(id);
+  if (entry?.payload.photoUri) photoStore.deletePhoto(entry.payload.photoUri);
 }
 
 function findNextEntry(queueKey) {

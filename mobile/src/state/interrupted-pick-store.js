@@ -1,7 +1,7 @@
-import AsyncStorage from "@react-native-async-storage/async-storage";
 import { create } from "zustand";
 
 import { subscribeToSignOut, useAuthStore } from "@/state/auth-store";
+import { readStoredValue, writeStoredValue } from "@/state/json-storage";
 import { useRequestDraftStore } from "@/state/request-draft-store";
 
 const STORAGE_KEY = "photoPick";
@@ -20,17 +20,17 @@ export async function savePick(pathname) {
     requestDraft: useRequestDraftStore.getState(),
     startedAt: Date.now()
   };
-  await AsyncStorage.setItem(STORAGE_KEY, JSON.stringify(pick));
+  await writeStoredValue(STORAGE_KEY, pick);
 }
 
 export async function clearPick() {
   useInterruptedPickStore.setState(useInterruptedPickStore.getInitialState());
-  await AsyncStorage.removeItem(STORAGE_KEY);
+  await writeStoredValue(STORAGE_KEY, null);
 }
 
 /** Restores the request draft of an interrupted pick. Returns the pick's pathname, or null. */
 export async function restorePick() {
-  const pick = JSON.parse(await AsyncStorage.getItem(STORAGE_KEY));
+  const pick = await readStoredValue(STORAGE_KEY);
   if (!pick) return null;
 
   await clearPick();

@@ -4,11 +4,11 @@ import { waitFor } from "@testing-library/react-native";
 import { AxiosError } from "axios";
 import * as fc from "fast-check";
 
-import { configureOutbox, enqueueWrite, flushOutbox, retryEntry } from "@/outbox/outbox";
+import { UnreadablePhotoError } from "@/api/files";
+import { discardEntry, enqueueWrite, flushOutbox, retryEntry } from "@/outbox/outbox";
 import { useOutboxStore } from "@/outbox/outbox-store";
 import { startOutboxRetries } from "@/outbox/retries";
 import { signIn, signOut } from "@/state/auth-store";
-import { configureSecureStorage } from "@/state/secure-storage";
 import { createFakeAdapters } from "@test/fake-adapters";
 import { fakeApi } from "@test/fake-api";
 import { terminateApp } from "@test/terminate-app";
@@ -41,8 +41,6 @@ function getEntries() {
 
 beforeEach(async () => {
   adapters = createFakeAdapters();
-  configureSecureStorage(adapters.secureStore);
-  configureOutbox(adapters.uploadFile);
   await signIn(SESSION);
   fakeApi.on(MESSAGES_ROUTE, ({ body }) => body);
   fakeApi.on(SAFETY_ROUTE, {});
@@ -152,6 +150,44 @@ describe("a refused entry", () => {
 });
 
 describe("a photo", () => {
+  const COPY_URI = "file:///documents/copy.jpg";
+
+  beforeEach(() => {
+    adapters.photoStore.savePhoto.mockReturnValue(COPY_URI);
+  });
+
+  it("is uploaded from its copy in the photo store", async () => {
+    await enqueueMessage({ photoUri: "file:///door.jpg" });
+
+    expect(adapters.uploadFile.mock.lastCall[0].fileUri).toBe(COPY_URI);
+  });
+
+  it.each([
+    ["sent", flushOutbox],
+    ["discarded", () => discardEntry(getEntries()[0].id)]
+  ])("is deleted once its entry is %s", async (_outcome, settleEntry) => {
+    await queueMessagesOffline({ photoUri: "file:///door.jpg" });
+
+    await settleEntry();
+
+    await waitFor(() => expect(adapters.photoStore.deletePhoto.mock.calls).toEqual([[COPY_URI]]));
+  });
+
+  it("is deleted on sign-out", async () => {
+    await signOut();
+
+    expect(adapters.photoStore.deleteAllPhotos).toHaveBeenCalledTimes(1);
+  });
+
+  it("does not block its queue when it is unreadable", async () => {
+    adapters.uploadFile.mockRejectedValue(new UnreadablePhotoError("No such file"));
+    await enqueueMessage({ photoUri: "file:///door.jpg" });
+
+    await enqueueMessage({ text: "Later" });
+
+    expect(getEntries()).toMatchObject([{ error: { code: "photo_unreadable" } }]);
+  });
+
   it("is uploaded once over several attempts", async () => {
     await queueMessagesOffline({ photoUri: "file:///door.jpg" });
 
