@@ -1,10 +1,14 @@
 import { api } from "@/api/client";
-import { refreshQueries } from "@/api/query-client";
+import { replaceQueryData } from "@/api/query-client";
 import { queryKeys } from "@/api/query-keys";
 
 /** @param {import("./schema").SafetyEventCreate} event */
 export async function postSafetyEvent(event) {
   await api.post("/safety-events", event);
-  // A share sets the job's `sharesLocation`.
-  if (event.kind === "share") refreshQueries(queryKeys.job(event.jobId));
+  if (event.kind !== "share") return;
+  // Tracking starts from the outbox entry, and must not stop between its removal and a refetch.
+  await replaceQueryData(
+    queryKeys.job(event.jobId),
+    (job) => job && { ...job, sharesLocation: job.isActive }
+  );
 }
