@@ -2,6 +2,7 @@ import { Card } from "@/components/card";
 import { isJobUpcoming } from "@/components/job/job-phase";
 import { hasJobStarted } from "@/components/job/job-route";
 import { JobScreen } from "@/components/job/job-screen";
+import { NotificationPermissionBanner } from "@/components/notification-permission-banner";
 import { RouteSummary } from "@/components/route-summary";
 import { isShipment } from "@/components/services";
 import { ProviderLink } from "@/components/trust/provider-link";
@@ -21,6 +22,7 @@ export function ActiveJobScreen({ job }) {
         <ProviderLink provider={provider} offerId={job.offerId} />
         <VehicleSummary vehicle={vehicle} />
       </Card>
+      <NotificationPermissionBanner role="customer" />
       {isShipment(request) && <TrackingButtons job={job} />}
     </JobScreen>
   );

@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { useOffers, useRejectOffer } from "@/api/offers";
 import { Chip } from "@/components/chip";
 import { ListSeparator } from "@/components/list-separator";
+import { NotificationPermissionBanner } from "@/components/notification-permission-banner";
 import { QueryState } from "@/components/query-state";
 import { Row } from "@/components/row";
 import { useAnnouncement } from "@/components/use-announcement";
@@ -27,6 +28,7 @@ export function OfferList({ request, acceptingOfferId, onAccept }) {
   const header = (
     <View style={styles.header}>
       <RequestCard request={request} />
+      <NotificationPermissionBanner role="customer" />
       {offers.length > 0 && (
         <Row wrap gap={spacing.xs}>
           {SORT_KEYS.map((key) => (

@@ -6,6 +6,7 @@ import { hasJobStarted } from "@/components/job/job-route";
 import { JobScreen } from "@/components/job/job-screen";
 import { TimelineButton } from "@/components/job/timeline-button";
 import { LocationPermissionBanner } from "@/components/location-permission-banner";
+import { NotificationPermissionBanner } from "@/components/notification-permission-banner";
 import { PersonSummary } from "@/components/person-summary";
 import { RequestNotes } from "@/components/request-notes";
 import { RouteSummary } from "@/components/route-summary";
@@ -29,6 +30,7 @@ export function ProviderJobScreen({ job: confirmedJob }) {
       <LocationPermissionBanner message={t("locationNeeded")} />
       {isJobUpcoming(job) && <RouteSummary {...request} />}
       {isProviderEnRoute(job) && <NavigationCard job={job} />}
+      <NotificationPermissionBanner role="provider" />
       <ShipmentCard request={request} />
       <PersonSummary person={job.customer} />
       <RequestNotes notes={request.notes} />
