@@ -44,10 +44,11 @@ CurrentRegion = Annotated[Region, Depends(get_region)]
 
 async def open_session(request: Request) -> AsyncIterator[AsyncSession]:
     context = await get_context(request)
-    async with (
-        _acquire_semaphore(context.session_semaphore),
-        context.transactions.open_session() as session,
-    ):
+    manager = context.transactions
+    session_scope = (
+        manager.open_read_session() if request.method == "GET" else manager.open_session()
+    )
+    async with _acquire_semaphore(context.session_semaphore), session_scope as session:
         yield session
 
 

@@ -28,7 +28,17 @@ def queue_notification(session: AsyncSession, notification: Notification) -> Non
 class TransactionManager:
     def __init__(self, engine: AsyncEngine, bus: NotificationBus) -> None:
         self._create_session = async_sessionmaker(engine, expire_on_commit=False)
+        self._create_read_session = async_sessionmaker(
+            engine.execution_options(isolation_level="AUTOCOMMIT"), autoflush=False
+        )
         self._bus = bus
+
+    def open_read_session(self) -> AsyncSession:
+        """Return a session without a transaction, which saves the BEGIN and COMMIT round trips.
+
+        Under READ COMMITTED, each statement has its own snapshot either way.
+        """
+        return self._create_read_session()
 
     @asynccontextmanager
     async def open_session(self) -> AsyncIterator[AsyncSession]:

@@ -34,7 +34,7 @@ _SELECT_OWN_OFFERS = select(Offer).where(
     Offer.request_id == bindparam("request_id"), Offer.provider_id == bindparam("provider_id")
 )
 _LOCK_REQUEST = add_row_lock(
-    select(Request, PICKUP_DISTANCE_KM, IS_MATCH, HAS_OVERDUE_DOCUMENT)
+    select(Request, PICKUP_DISTANCE_KM, IS_MATCH, HAS_OVERDUE_DOCUMENT, _SELECT_OWN_OFFERS.exists())
     .join_from(Request, ProviderProfile, ProviderProfile.user_id == bindparam("provider_id"))
     .where(Request.id == bindparam("request_id")),
     Request,
@@ -51,9 +51,12 @@ async def create_offer(
     result = await session.execute(_LOCK_REQUEST, {**parameters, "today": region.get_today()})
     if (row := result.first()) is None:
         raise NotFoundError(f"request id={request_id} not found")
-    request, pickup_distance_km, is_match, has_overdue_document = row
+    request, pickup_distance_km, is_match, has_overdue_document, has_offers = row
 
-    previous_offers = (await session.scalars(_SELECT_OWN_OFFERS, parameters)).all()
+    # The provider's lock excludes new offers, but statuses are current only under both locks.
+    previous_offers = (
+        list(await session.scalars(_SELECT_OWN_OFFERS, parameters)) if has_offers else []
+    )
     for previous_offer in previous_offers:
         if previous_offer.id == draft.id:
             return OfferSummary.model_validate(previous_offer)
