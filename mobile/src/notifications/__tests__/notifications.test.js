@@ -120,6 +120,31 @@ it("does not notify for the screen in view", async () => {
   expect(listSentPayloads()).toEqual([]);
 });
 
+it("does not notify a provider of an accepted job that opens by itself", async () => {
+  fakeApi.on("GET /jobs/j1", buildJob({ role: "provider" }));
+
+  await emitStoredEvent(buildJobEvent("assigned"));
+
+  expect(listSentPayloads()).toEqual([]);
+});
+
+it.each([
+  [1, "background"],
+  [0, "active"]
+])(
+  "notifies of %d missed events when the socket starts in app state %j",
+  async (expectedCount, appState) => {
+    stopRealtime();
+    serveEventLog([OFFER_EVENT]);
+    await setAppState(appState);
+
+    stopRealtime = startRealtime(SESSION.token);
+    await act(async () => FakeWebSocket.latest.emitHeartbeat(1));
+
+    expect(listSentPayloads()).toHaveLength(expectedCount);
+  }
+);
+
 it("writes in the app's language", async () => {
   await i18n.changeLanguage("es");
 

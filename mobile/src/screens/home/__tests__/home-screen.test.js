@@ -58,6 +58,15 @@ it("shows the user's position once they grant the permission", async () => {
   await waitFor(() => expect(screen.getByTestId("map")).toHaveProp("ownPosition", position));
 });
 
+it("does not show an approximate position as the user's own", async () => {
+  const location = createFakeLocation({ permission: "approximate" });
+
+  await renderScreen(<HomeScreen />, { adapters: { location } });
+
+  await screen.findByText(/Turn on precise location/);
+  expect(screen.getByTestId("map").props.ownPosition).toBeUndefined();
+});
+
 it("links to settings when the location permission is denied", async () => {
   const location = createFakeLocation({ permission: "denied" });
 
