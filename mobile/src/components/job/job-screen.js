@@ -29,7 +29,7 @@ import { useOtherParty } from "./use-other-party";
  */
 export function JobScreen({ job, footer, children }) {
   const { t } = useTranslation("job");
-  const { pickUpEntry, completionEntry, failedEntry, isWaiting } = useJobProgress(job.id);
+  const { completionEntry, failedEntry, isWaiting } = useJobProgress(job.id);
 
   if (job.status === "completed") return <Redirect href={`/jobs/${job.id}/rate`} />;
   if (job.status === "cancelled") return <CancelledJobScreen job={job} />;
@@ -51,9 +51,13 @@ export function JobScreen({ job, footer, children }) {
       offlineMessage={t("offline")}
       footer={renderFooter()}
     >
-      {pickUpEntry && !completionEntry && isWaiting && <UnsentPickUp />}
-      <JobStatus job={job} />
-      {children}
+      {!completionEntry && (
+        <>
+          <JobStatus job={job} />
+          {isWaiting && <UnsentPickUp />}
+          {children}
+        </>
+      )}
       <AgreedPrice job={job} />
       {!completionEntry && <EndJobButtons job={job} />}
       <Row wrap gap={0} style={styles.secondaryActions}>

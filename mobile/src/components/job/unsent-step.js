@@ -1,12 +1,12 @@
 import CloudUpload from "lucide-react-native/icons/cloud-upload";
 import { useTranslation } from "react-i18next";
-import { ActivityIndicator } from "react-native";
+import { ActivityIndicator, StyleSheet } from "react-native";
 
-import { Banner } from "@/components/banner";
 import { Button } from "@/components/button";
 import { Card } from "@/components/card";
 import { ErrorBanner } from "@/components/error-banner";
 import { ListRow } from "@/components/list-row";
+import { StatusPill } from "@/components/status-pill";
 import { useAnnouncement } from "@/components/use-announcement";
 import { colors } from "@/design/tokens";
 import { discardEntry, retryEntry } from "@/outbox/outbox";
@@ -15,7 +15,8 @@ import { useOtherParty } from "./use-other-party";
 
 export function UnsentPickUp() {
   const { t } = useTranslation("job", { keyPrefix: "unsent" });
-  return <Banner tone="muted" icon={CloudUpload} message={t("pickUp")} />;
+  useAnnouncement(t("pickUp"));
+  return <StatusPill icon={CloudUpload} label={t("pickUp")} style={styles.pill} />;
 }
 
 export function UnsentCompletion({ job, isWaiting }) {
@@ -48,3 +49,7 @@ export function FailedStep({ entry }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  pill: { alignSelf: "flex-start" }
+});

@@ -18,6 +18,7 @@ export function PinForm({ job }) {
   const lockMessage = usePinLockMessage(job);
   const isOffline = useIsOffline();
   const [pin, setPin] = useState("");
+  const warning = lockMessage ?? (isOffline ? t("offline") : null);
 
   function submitPin(enteredPin) {
     if (isOffline || startJob.isPending) return;
@@ -29,16 +30,16 @@ export function PinForm({ job }) {
   }
 
   function describeError(error) {
-    if (isOffline || error?.code === "network_error") return t("offline");
-    if (!error || isLockError(error)) return undefined;
+    if (isOffline || !error || isLockError(error)) return undefined;
+    if (error.code === "network_error") return t("offline");
     if (error.code === "wrong_pin") return t("wrong", { count: error.details.attemptsLeft });
     return getErrorMessage(error);
   }
 
   return (
     <>
-      <AppText variant="label" tone={lockMessage ? "warning" : "default"}>
-        {lockMessage ?? t("label")}
+      <AppText variant="label" tone={warning ? "warning" : "default"}>
+        {warning ?? t("label")}
       </AppText>
       <CodeInput
         label={t("label")}
