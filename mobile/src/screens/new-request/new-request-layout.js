@@ -1,6 +1,7 @@
 import { Stack } from "expo-router";
 import { useEffect } from "react";
 
+import { useIsOffline } from "@/api/connection-status";
 import { usePositionAddress } from "@/components/address/use-position-address";
 import { useCurrentPosition } from "@/location/use-current-position";
 import {
@@ -34,7 +35,10 @@ export function NewRequestLayout() {
 function useDefaultPickup() {
   const hasPickup = useRequestDraftStore(({ pickup }) => pickup !== null);
   const { data: position, isSuccess, isFetching } = useCurrentPosition();
-  const address = usePositionAddress(!hasPickup && isSuccess && !isFetching ? position : null);
+  // Offline, the pickup would keep its coordinates as its label.
+  const isOffline = useIsOffline();
+  const canSetPickup = !hasPickup && isSuccess && !isFetching && !isOffline;
+  const address = usePositionAddress(canSetPickup ? position : null);
 
   useEffect(() => {
     if (address) updateRequestDraft({ pickup: address });

@@ -4,6 +4,7 @@ import X from "lucide-react-native/icons/x";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { useIsOffline } from "@/api/connection-status";
 import { AppText } from "@/components/app-text";
 import { Button } from "@/components/button";
 import { Card } from "@/components/card";
@@ -24,13 +25,14 @@ export function RouteEditor({ quote }) {
   const { pickup, stops, dropoff } = useRequestDraftStore();
   const canAddStop = stops.length < useServiceForm().maxStopCount;
   const { isFetching, isSuccess } = useCurrentPosition();
+  const isOffline = useIsOffline();
 
   return (
     <Card style={styles.card}>
       <WaypointRow
         kind="pickup"
         address={pickup}
-        isLocating={isFetching || isSuccess}
+        isLocating={!isOffline && (isFetching || isSuccess)}
         onPress={() => openAddressSearch("pickup")}
       />
       {stops.map((stop, index) => (

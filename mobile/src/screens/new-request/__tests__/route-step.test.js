@@ -4,6 +4,7 @@ import { useRequestDraftStore } from "@/state/request-draft-store";
 import { buildPage, TEATRO_SOLIS } from "@test/factories";
 import { createFakeLocation } from "@test/fake-adapters";
 import { fakeApi } from "@test/fake-api";
+import { setNetworkType } from "@test/fake-network";
 import { enterText, pressButton } from "@test/interactions";
 import { renderApp } from "@test/render";
 
@@ -32,6 +33,18 @@ beforeEach(mockRequestFormApi);
 describe("the route", () => {
   it("starts at the current address", async () => {
     await openRouteStep();
+
+    expect(await screen.findByLabelText("Pickup: Teatro Solís")).toBeOnTheScreen();
+  });
+
+  it("starts at the current address when the network returns", async () => {
+    await setNetworkType("none");
+    fakeApi.disconnect("GET /addresses/nearest");
+    await openRouteStep();
+    await screen.findByText("You're offline. Connect to post a request.");
+    mockRequestFormApi();
+
+    await setNetworkType("cellular");
 
     expect(await screen.findByLabelText("Pickup: Teatro Solís")).toBeOnTheScreen();
   });
