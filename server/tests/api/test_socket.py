@@ -1,4 +1,7 @@
+import asyncio
+
 import pytest
+from sqlalchemy import select
 
 from tests.factories.marketplace import (
     PARCEL,
@@ -10,9 +13,11 @@ from tests.factories.marketplace import (
 from tests.support.live_server import serve_app
 from tests.support.responses import get_items
 from tests.support.sockets import SocketFactory
+from tests.support.waiting import wait_until
 from trato.api import socket as socket_api
 from trato.app import create_app
 from trato.domain.enums import Service
+from trato.models.accounts import User
 
 
 @pytest.fixture
@@ -117,3 +122,16 @@ async def test_socket_that_never_authenticates_is_closed(sockets, monkeypatch):
     socket = await sockets.open_anonymous()
 
     assert await socket.wait_for_close_code() == 4408
+
+
+async def test_socket_connects_while_requests_queue_for_the_database(customer, context, sockets):
+    request_count = 2 * context.settings.database_pool_size
+    async with asyncio.TaskGroup() as task_group, context.engine.begin() as connection:
+        await connection.execute(select(User).with_for_update())
+        for _ in range(request_count):
+            task_group.create_task(customer.patch("/me", json={"name": "Ana"}))
+        await wait_until(context.session_semaphore.locked)
+
+        socket = await sockets.open_authenticated(customer)
+
+    assert [message["type"] for message in socket.received_messages] == ["heartbeat"]
