@@ -1,3 +1,5 @@
+import { useJob } from "@/api/jobs";
+
 import { enqueueWrite } from "./outbox";
 import { useOutboxEntries } from "./outbox-store";
 
@@ -28,10 +30,12 @@ export function useJobProgress(jobId) {
   };
 }
 
-/** Returns `job` with its unsent pick-up applied, so that the provider can continue offline. */
-export function useOptimisticJob(job) {
-  const { pickUpEntry } = useJobProgress(job.id);
-  if (!pickUpEntry || pickUpEntry.error || job.status !== "started") return job;
+/** The loaded job with its unsent pick-up applied, so that the provider can continue offline. */
+export function useOptimisticJob(jobId) {
+  // A job from props would arrive one render after the entry's removal, and undo the pick-up.
+  const { data: job } = useJob(jobId);
+  const { pickUpEntry } = useJobProgress(jobId);
+  if (!pickUpEntry || pickUpEntry.error || job?.status !== "started") return job;
   return {
     ...job,
     status: "picked_up",

@@ -18,9 +18,10 @@ import { NavigationCard } from "./navigation-card";
 import { NextAction } from "./next-action";
 
 /** @param {{ job: import("@/api/schema").JobDetail }} props */
-export function ProviderJobScreen({ job: confirmedJob }) {
+export function ProviderJobScreen({ job: loadedJob }) {
   const { t } = useTranslation("providerJob");
-  const job = useOptimisticJob(confirmedJob);
+  // Sign-out empties the cache before this screen unmounts.
+  const job = useOptimisticJob(loadedJob.id) ?? loadedJob;
   const { request } = job;
   // Deactivation rejects when Android has already destroyed the activity.
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });

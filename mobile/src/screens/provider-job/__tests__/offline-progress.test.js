@@ -25,11 +25,11 @@ const WAITING_TEXT = "Saved, waiting to be sent";
 let app;
 let receivedSteps;
 
-function acceptStep(action, status) {
+function acceptStep(action, changes) {
   fakeApi.on(`POST /jobs/j1/${action}`, ({ body }) => {
     receivedSteps.push({ action, ...body });
-    fakeApi.on("GET /jobs/j1", { ...JOB, status });
-    return { ...JOB, status };
+    fakeApi.on("GET /jobs/j1", { ...JOB, ...changes });
+    return { ...JOB, ...changes };
   });
 }
 
@@ -56,8 +56,8 @@ beforeEach(async () => {
   launchImageLibraryAsync.mockResolvedValue({ assets: [{ uri: "file:///proof.jpg" }] });
   fakeApi.on("GET /jobs", buildPage([JOB]));
   fakeApi.on("GET /jobs/j1", JOB);
-  acceptStep("pick-up", "picked_up");
-  acceptStep("complete", "completed");
+  acceptStep("pick-up", { status: "picked_up", allowedActions: ["complete"] });
+  acceptStep("complete", { status: "completed" });
   app = await renderApp({ role: "provider" });
   await screen.findByText("Collect the shipment");
 
@@ -80,6 +80,16 @@ it("keeps the proof photo when its sheet is closed", async () => {
   await pressButton("Confirm delivery");
 
   expect(await screen.findByText(WAITING_TEXT)).toBeOnTheScreen();
+});
+
+it("keeps the proof photo when the pick-up is confirmed meanwhile", async () => {
+  await pickProofPhoto();
+  await restoreConnection();
+  await waitFor(() => expect(useOutboxStore.getState().entries).toEqual([]));
+
+  await pressButton("Confirm delivery");
+
+  expect(receivedSteps).toContainEqual({ action: "complete", proofPhotoUrl: "/files/proof" });
 });
 
 it("offers no other ending while a completion is waiting", async () => {
@@ -121,12 +131,6 @@ it("drops a step of a job that the customer has ended meanwhile", async () => {
 it("lets the provider redo a delivery whose photo is unreadable", async () => {
   await deliverParcel();
   app.adapters.uploadFile.mockRejectedValueOnce(new UnreadablePhotoError("No such file"));
-  fakeApi.on("POST /jobs/j1/pick-up", {
-    ...JOB,
-    status: "picked_up",
-    allowedActions: ["complete"]
-  });
-  fakeApi.on("GET /jobs/j1", { ...JOB, status: "picked_up", allowedActions: ["complete"] });
   await restoreConnection();
 
   await pressButton("Redo this step");
