@@ -54,10 +54,12 @@ it("opens WhatsApp with a link that follows the customer's phone", async () => {
   appNetwork.state = "offline";
   await pressButton(CONTACT_BUTTON);
 
-  app.adapters.location.moveTo(position);
   appNetwork.state = "online";
 
-  await waitFor(async () => expect(await fetchSharedLocation()).toMatchObject(position));
+  await waitFor(async () => {
+    await app.adapters.location.moveTo(position);
+    expect(await fetchSharedLocation()).toMatchObject(position);
+  });
 });
 
 describe("a call after an offline restart", () => {

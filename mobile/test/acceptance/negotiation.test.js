@@ -5,6 +5,7 @@ import { enterText, pressButton } from "@test/interactions";
 import { appNetwork } from "./app-network";
 import { NodeWebSocket } from "./node-web-socket";
 import {
+  buildPositionNorth,
   createCustomer,
   createOnlineProvider,
   createProvider,
@@ -85,10 +86,14 @@ describe("a retry at another price after a lost response", () => {
 describe("Provider Home", () => {
   it("shows a ride that is posted 3 km away within 5 s", async () => {
     const customer = await createCustomer();
-    await openApp(await createOnlineProvider({ distanceKm: 3 }), { role: "provider" });
+    // Out of range of other tests' open requests, which would push the card below the viewport.
+    await openApp(await createOnlineProvider({ distanceKm: 15 }), { role: "provider" });
     await screen.findByText("You're online");
 
-    const request = await postRide(customer);
+    const request = await postRide(customer, {
+      pickup: { ...buildPositionNorth(12), label: "Colón" },
+      dropoff: { ...buildPositionNorth(8), label: "Sayago" }
+    });
 
     const card = await screen.findByRole(
       "button",

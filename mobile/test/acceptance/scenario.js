@@ -49,24 +49,27 @@ export function createProvider(options) {
   return createUser("/test/providers", { name: "Carlos Méndez", ...options });
 }
 
+/** Returns the position `distanceKm` north of the default pickup. */
+export function buildPositionNorth(distanceKm) {
+  return { lat: TEATRO_SOLIS.lat + distanceKm / KM_PER_DEGREE_OF_LATITUDE, lng: TEATRO_SOLIS.lng };
+}
+
 /** Creates a verified car provider who is online, `distanceKm` north of the pickup. */
 export async function createOnlineProvider({ distanceKm = 1, ...options } = {}) {
   const provider = await createProvider(options);
-  const position = {
-    lat: TEATRO_SOLIS.lat + distanceKm / KM_PER_DEGREE_OF_LATITUDE,
-    lng: TEATRO_SOLIS.lng
-  };
+  const position = buildPositionNorth(distanceKm);
   await provider.client.put("/provider/availability", { online: true, ...position });
   return { ...provider, position };
 }
 
-export function postRide(customer) {
+export function postRide(customer, overrides) {
   return customer.client.post("/requests", {
     id: randomUUID(),
     service: "ride",
     pickup: TEATRO_SOLIS,
     dropoff: ELLAURI_350,
-    offeredPrice: OFFERED_PRICE
+    offeredPrice: OFFERED_PRICE,
+    ...overrides
   });
 }
 
