@@ -5,11 +5,11 @@ from datetime import UTC, datetime, timedelta
 import structlog
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import joinedload
 
 from trato.domain.enums import SafetyEventKind
 from trato.gateways.mail import MailGateway
 from trato.models.accounts import User
+from trato.models.jobs import Job
 from trato.models.safety_events import SafetyEvent
 from trato.services.jobs import JOB_LOAD_OPTIONS
 from trato.services.locking import add_row_lock
@@ -29,7 +29,6 @@ async def mail_safety_event(session: AsyncSession, *, mail: MailGateway, region:
     now = datetime.now(UTC)
     statement = (
         select(SafetyEvent)
-        .options(joinedload(SafetyEvent.job).options(*JOB_LOAD_OPTIONS))
         .where(SafetyEvent.mailed_at.is_(None), SafetyEvent.received_at > now - MAIL_RETRY_PERIOD)
         .order_by(SafetyEvent.received_at)
         .limit(1)
@@ -37,11 +36,10 @@ async def mail_safety_event(session: AsyncSession, *, mail: MailGateway, region:
     event = await session.scalar(add_row_lock(statement, SafetyEvent, skip_locked=True))
     if event is None:
         return 0
-    subject = (
-        f"Trato safety: a {event.job.get_role(event.user_id)} {ACTION_DESCRIPTIONS[event.kind]}"
-    )
+    job = await session.get_one(Job, event.job_id, options=JOB_LOAD_OPTIONS)
+    subject = f"Trato safety: a {job.get_role(event.user_id)} {ACTION_DESCRIPTIONS[event.kind]}"
     try:
-        await mail.send_mail(subject, _format_body(event, region))
+        await mail.send_mail(subject, _format_body(event, job, region))
     except OSError as error:
         logger.warning("safety_mail_failed", error_type=type(error).__name__)
         return 0
@@ -49,8 +47,8 @@ async def mail_safety_event(session: AsyncSession, *, mail: MailGateway, region:
     return 1
 
 
-def _format_body(event: SafetyEvent, region: Region) -> str:
-    job, vehicle = event.job, event.job.vehicle
+def _format_body(event: SafetyEvent, job: Job, region: Region) -> str:
+    vehicle = job.vehicle
     fields = {
         "Time": f"{event.at.astimezone(region.time_zone):%Y-%m-%d %H:%M:%S %Z}",
         "Position": "unknown" if event.lat is None else f"{event.lat}, {event.lng}",
