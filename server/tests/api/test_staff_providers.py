@@ -42,6 +42,12 @@ async def test_suspended_provider_cannot_go_online(reviewer, provider):
     assert get_error(await set_online(provider)) == (403, "verification_required")
 
 
+async def test_suspended_provider_reads_the_reason(reviewer, provider):
+    await post_provider_action(reviewer, provider, "suspend", "Unsafe driving")
+
+    assert get_body(await provider.get("/provider"))["suspensionReason"] == "Unsafe driving"
+
+
 async def test_suspension_cancels_an_unstarted_job(reviewer, customer, provider):
     job = await create_job(customer, provider)
 

@@ -40,6 +40,7 @@ class ProviderDetail(OutputModel):
 
     user_id: UUID
     status: ProviderStatus
+    suspension_reason: str | None
     services: list[Service]
     eligible_services: list[Service] = Field(
         description="The subset of `services` that the documents allow. Going online needs one."

@@ -4,11 +4,12 @@ from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from trato.domain.eligibility import Eligibility, evaluate_eligibility
-from trato.domain.enums import Role
-from trato.errors import RoleRequiredError
+from trato.domain.enums import Role, StaffActionKind
+from trato.errors import Role
 from trato.models.accounts import User
 from trato.models.documents import Document
 from trato.models.providers import ProviderProfile
+from trato.models.staff_actions import StaffAction
 from trato.models.vehicles import Vehicle
 from trato.realtime.transactions import queue_event
 from trato.schemas.events import ProviderEventData, ProviderUpdateEvent
@@ -66,6 +67,7 @@ async def build_provider_detail(
     return ProviderDetail.from_object(
         provider,
         status=eligibility.status,
+        suspension_reason=await _find_suspension_reason(session, provider),
         eligible_services=eligibility.services,
         online=provider.online and bool(eligibility.services),
         vehicle=await find_current_vehicle(session, provider),
@@ -80,6 +82,21 @@ def build_provider_summary(provider: ProviderProfile) -> ProviderSummary:
 def queue_provider_update(session: AsyncSession, provider: ProviderProfile) -> None:
     data = ProviderEventData(status=provider.status, online=provider.online)
     queue_event(session, [provider.user_id], ProviderUpdateEvent(data=data))
+
+
+async def _find_suspension_reason(session: AsyncSession, provider: ProviderProfile) -> str | None:
+    if provider.suspended_at is None:
+        return None
+    reasons = await session.scalars(
+        select(StaffAction.reason)
+        .where(
+            StaffAction.user_id == provider.user_id,
+            StaffAction.kind == StaffActionKind.SUSPEND_PROVIDER,
+        )
+        .order_by(StaffAction.created_at.desc())
+        .limit(1)
+    )
+    return reasons.first()
 
 
 def _evaluate_provider(
