@@ -5,7 +5,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from trato.domain.eligibility import Eligibility, evaluate_eligibility
 from trato.domain.enums import Role, StaffActionKind
-from trato.errors import Role
+from trato.errors import RoleRequiredError
 from trato.models.accounts import User
 from trato.models.documents import Document
 from trato.models.providers import ProviderProfile
