@@ -16,6 +16,8 @@ from trato.realtime.transactions import TransactionManager
 from trato.schemas.socket import Heartbeat, HeartbeatData
 
 HEARTBEAT_INTERVAL_SECONDS = 20
+# The groups take turns, because heartbeats to every socket at once delay other messages.
+HEARTBEAT_GROUP_COUNT = 20
 
 # Takes a request id and the connected user ids, and returns a message per matching provider.
 RequestMessageBuilder = Callable[
@@ -67,8 +69,13 @@ class Dispatcher:
 
     async def send_heartbeats_forever(self) -> NoReturn:
         while True:
-            await asyncio.sleep(HEARTBEAT_INTERVAL_SECONDS)
-            self.queue_all_heartbeats()
+            for group_index in range(HEARTBEAT_GROUP_COUNT):
+                await asyncio.sleep(HEARTBEAT_INTERVAL_SECONDS / HEARTBEAT_GROUP_COUNT)
+                self.queue_heartbeats(
+                    connection
+                    for connection in self.registry
+                    if connection.auth_session_id.int % HEARTBEAT_GROUP_COUNT == group_index
+                )
 
     async def _send_heartbeats(self, connections: list[Connection]) -> None:
         parameters = {
