@@ -15,7 +15,7 @@ export function Chip({ label, selected = false, icon: Icon, style, ...pressableP
       style={[styles.chip, selected && styles.selected, style]}
       {...pressableProps}
     >
-      {Icon && <Icon color={tones[tone].color} size={iconSizes.md} />}
+      {Icon && <Icon color={tones[tone].color} size={iconSizes.md} style={styles.icon} />}
       <AppText variant="label" tone={tone} centered style={styles.label}>
         {label}
       </AppText>
@@ -37,5 +37,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.control
   },
   selected: { borderColor: tones.live.border, backgroundColor: tones.live.fill },
+  icon: { flexShrink: 0 },
   label: { flexShrink: 1 }
 });

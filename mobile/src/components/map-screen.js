@@ -9,6 +9,7 @@ import { colors, MIN_TOUCH_SIZE, radii, shadows, spacing } from "@/design/tokens
 
 import { BackButton } from "./back-button";
 import { ConnectionBanner } from "./connection-banner";
+import { FooterGradient } from "./footer-gradient";
 import { Row } from "./row";
 import { useBottomInset } from "./use-bottom-inset";
 
@@ -62,12 +63,17 @@ export function MapScreen({
         <ScrollView
           alwaysBounceVertical={false}
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[styles.content, footer && styles.contentAboveFooter]}
+          contentContainerStyle={styles.content}
         >
           <ConnectionBanner offlineMessage={offlineMessage} />
           {children}
         </ScrollView>
-        {footer && <View style={styles.footer}>{footer}</View>}
+        {footer && (
+          <View style={styles.footer}>
+            <FooterGradient color={colors.panel} height={spacing.md} />
+            {footer}
+          </View>
+        )}
       </KeyboardStickyView>
     </View>
   );
@@ -95,6 +101,5 @@ const styles = StyleSheet.create({
     boxShadow: shadows.panel
   },
   content: { gap: spacing.sm, padding: spacing.md },
-  contentAboveFooter: { paddingBottom: spacing.xs },
-  footer: { gap: spacing.xs, padding: spacing.md, paddingTop: spacing.xs }
+  footer: { gap: spacing.xs, padding: spacing.md, paddingTop: 0 }
 });

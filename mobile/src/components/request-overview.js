@@ -14,7 +14,7 @@ import { StatusPill } from "./status-pill";
 import { useFormats } from "./use-formats";
 
 /**
- * What a provider weighs before offering: customer, price, route, distances and shipment.
+ * What a provider sees before offering: customer, price, route, distances and shipment.
  *
  * @param {{ request: import("@/api/schema").RequestDetail, isCompact?: boolean }} props
  */
@@ -33,7 +33,7 @@ export function RequestOverview({ request, isCompact }) {
         person={request.customer}
         trailing={<AppText variant="price">{formatPrice(request.offeredPrice)}</AppText>}
       />
-      <RouteSummary {...request} numberOfLines={isCompact ? 1 : 2} />
+      <RouteSummary {...request} numberOfLines={isCompact ? 1 : 5} />
       <Row wrap gap={spacing.xs}>
         {request.pickupDistanceKm !== null && (
           <StatusPill

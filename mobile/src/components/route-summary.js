@@ -12,6 +12,8 @@ import { listWaypoints } from "./waypoints";
 export function RouteSummary({ pickup, stops, dropoff, numberOfLines = 2 }) {
   const { t } = useTranslation();
   const waypoints = listWaypoints({ pickup, stops, dropoff });
+  // "middle" keeps the house number, but Android supports it only for a single line.
+  const ellipsizeMode = numberOfLines === 1 ? "middle" : "tail";
 
   return (
     <View>
@@ -24,7 +26,7 @@ export function RouteSummary({ pickup, stops, dropoff, numberOfLines = 2 }) {
               style={[styles.connector, index < waypoints.length - 1 && styles.visibleConnector]}
             />
           </View>
-          <AppText numberOfLines={numberOfLines} style={styles.label}>
+          <AppText numberOfLines={numberOfLines} ellipsizeMode={ellipsizeMode} style={styles.label}>
             {label}
           </AppText>
         </Row>

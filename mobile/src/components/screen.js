@@ -4,11 +4,12 @@ import { StyleSheet, View } from "react-native";
 import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { colors, gradients, MIN_TOUCH_SIZE, spacing } from "@/design/tokens";
+import { colors, gradients, LIMITED_FONT_SCALE, MIN_TOUCH_SIZE, spacing } from "@/design/tokens";
 
 import { AppText } from "./app-text";
 import { BackButton } from "./back-button";
 import { ConnectionBanner } from "./connection-banner";
+import { FooterGradient } from "./footer-gradient";
 import { Row } from "./row";
 import { useBottomInset } from "./use-bottom-inset";
 
@@ -61,6 +62,7 @@ export function Screen({
           onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
           style={[styles.footer, bottomPadding]}
         >
+          {scrollable && <FooterGradient color={colors.background} height={spacing.md} />}
           {footer}
         </KeyboardStickyView>
       )}
@@ -76,12 +78,21 @@ function ScreenHeader({ title, subtitle, hasBackButton, onBack, headerAction }) 
       {hasBackButton && <BackButton onPress={onBack} />}
       <View style={styles.titles}>
         {Boolean(title) && (
-          <AppText accessibilityRole="header" variant={hasBackButton ? "heading" : "title"}>
+          <AppText
+            accessibilityRole="header"
+            variant={hasBackButton ? "heading" : "title"}
+            maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+          >
             {title}
           </AppText>
         )}
         {Boolean(subtitle) && (
-          <AppText variant="caption" tone="muted">
+          <AppText
+            variant="caption"
+            tone="muted"
+            numberOfLines={1}
+            maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+          >
             {subtitle}
           </AppText>
         )}

@@ -5,13 +5,13 @@ import { iconSizes, radii, spacing, tones } from "@/design/tokens";
 import { AppText } from "./app-text";
 import { Row } from "./row";
 
-export function StatusPill({ label, tone = "muted", icon: Icon, style }) {
+export function StatusPill({ label, tone = "muted", icon: Icon, style, ...textProps }) {
   const { color, fill } = tones[tone];
 
   return (
     <Row gap={spacing.xxs} style={[styles.pill, { backgroundColor: fill }, style]}>
       {Icon && <Icon color={color} size={iconSizes.sm} />}
-      <AppText variant="label" tone={tone} style={styles.label}>
+      <AppText variant="label" tone={tone} style={styles.label} {...textProps}>
         {label}
       </AppText>
     </Row>

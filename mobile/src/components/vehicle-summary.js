@@ -10,7 +10,7 @@ import { Row } from "./row";
 export function VehicleSummary({ vehicle: { make, model, colour, plate } }) {
   const { t } = useTranslation("job");
   return (
-    <Row>
+    <Row wrap gap={spacing.xxs}>
       <AppText style={styles.description}>{`${make} ${model} · ${colour}`}</AppText>
       <AppText variant="strong" accessibilityLabel={t("plate", { plate })} style={styles.plate}>
         {plate}
@@ -20,7 +20,7 @@ export function VehicleSummary({ vehicle: { make, model, colour, plate } }) {
 }
 
 const styles = StyleSheet.create({
-  description: { flex: 1 },
+  description: { flexGrow: 1, flexBasis: "55%" },
   plate: {
     paddingHorizontal: spacing.xs,
     paddingVertical: 2,

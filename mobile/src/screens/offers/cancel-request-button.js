@@ -15,7 +15,8 @@ export function CancelRequestButton({ requestId }) {
       <Button
         variant="text"
         tone="muted"
-        label={t("open")}
+        label={t("action")}
+        accessibilityLabel={t("open")}
         onPress={() => setIsSheetVisible(true)}
       />
       <ConfirmSheet

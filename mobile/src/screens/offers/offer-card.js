@@ -29,8 +29,8 @@ export function OfferCard({ offer, request, acceptingOfferId, onAccept, onReject
   const isOffline = useIsOffline();
 
   return (
-    <Card>
-      <Row>
+    <Card style={styles.card}>
+      <Row wrap gap={spacing.xs}>
         <View style={styles.price}>
           <AppText variant="price" tone={offer.status === "pending" ? "default" : "muted"}>
             {price}
@@ -47,7 +47,7 @@ export function OfferCard({ offer, request, acceptingOfferId, onAccept, onReject
       </Row>
       <ProviderLink provider={provider} offerId={offer.id} />
       <VehicleSummary vehicle={offer.vehicle} />
-      <Row gap={spacing.xs} style={styles.actions}>
+      <Row wrap gap={spacing.xs} style={styles.actions}>
         {offer.status === "pending" ? (
           <>
             <ChatButton threadId={offer.threadId} name={provider.name} />
@@ -89,7 +89,15 @@ function PriceDifference({ amount }) {
 }
 
 const styles = StyleSheet.create({
-  price: { flex: 1 },
+  card: { gap: spacing.xs, padding: spacing.sm },
+  price: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    flexGrow: 1,
+    flexBasis: "55%",
+    alignItems: "baseline",
+    columnGap: spacing.xs
+  },
   // A card keeps its height when a status replaces its buttons.
   actions: { minHeight: MIN_TOUCH_SIZE, justifyContent: "center" },
   rejectButton: { flexGrow: 1, flexShrink: 1 },

@@ -1,17 +1,20 @@
 import { FlashList } from "@shopify/flash-list";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { useOffers, useRejectOffer } from "@/api/offers";
+import { useOffers } from "@/api/offers";
 import { Chip } from "@/components/chip";
 import { ListSeparator } from "@/components/list-separator";
 import { NotificationPermissionBanner } from "@/components/notification-permission-banner";
 import { QueryState } from "@/components/query-state";
 import { Row } from "@/components/row";
 import { useAnnouncement } from "@/components/use-announcement";
+import { useBottomInset } from "@/components/use-bottom-inset";
 import { spacing } from "@/design/tokens";
 
 import { OfferCard } from "./offer-card";
+import { RejectOfferSheet } from "./reject-offer-sheet";
 import { RequestCard } from "./request-card";
 import { SORT_KEYS, useOfferOrder } from "./use-offer-order";
 import { WaitingState } from "./waiting-state";
@@ -19,8 +22,9 @@ import { WaitingState } from "./waiting-state";
 export function OfferList({ request, acceptingOfferId, onAccept }) {
   const { t } = useTranslation("offers");
   const offersQuery = useOffers(request.id);
-  const rejectOffer = useRejectOffer(request.id);
+  const [offerToReject, setOfferToReject] = useState(null);
   const { offers, sortKey, sortOffers } = useOfferOrder(offersQuery.data);
+  const bottomInset = useBottomInset();
 
   const pendingCount = offers.filter(({ status }) => status === "pending").length;
   useAnnouncement(pendingCount > 0 ? t("offerCount", { count: pendingCount }) : null);
@@ -28,8 +32,9 @@ export function OfferList({ request, acceptingOfferId, onAccept }) {
   const header = (
     <View style={styles.header}>
       <RequestCard request={request} />
-      <NotificationPermissionBanner role="customer" />
-      {offers.length > 0 && (
+      {offers.length === 0 ? (
+        <NotificationPermissionBanner role="customer" />
+      ) : (
         <Row wrap gap={spacing.xs}>
           {SORT_KEYS.map((key) => (
             <Chip
@@ -46,33 +51,42 @@ export function OfferList({ request, acceptingOfferId, onAccept }) {
   );
 
   return (
-    <FlashList
-      data={offers}
-      keyExtractor={(offer) => offer.id}
-      renderItem={({ item: offer }) => (
-        <OfferCard
-          offer={offer}
-          request={request}
-          acceptingOfferId={acceptingOfferId}
-          onAccept={() => onAccept(offer.id)}
-          onReject={() => rejectOffer.mutateAsync(offer.id)}
+    <>
+      <FlashList
+        data={offers}
+        keyExtractor={(offer) => offer.id}
+        renderItem={({ item: offer }) => (
+          <OfferCard
+            offer={offer}
+            request={request}
+            acceptingOfferId={acceptingOfferId}
+            onAccept={() => onAccept(offer.id)}
+            onReject={() => setOfferToReject(offer)}
+          />
+        )}
+        ListHeaderComponent={header}
+        ListEmptyComponent={
+          <QueryState query={offersQuery}>{() => <WaitingState request={request} />}</QueryState>
+        }
+        ItemSeparatorComponent={ListSeparator}
+        // Otherwise the list scrolls to follow its first card when the order changes.
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{ ...styles.content, paddingBottom: bottomInset + spacing.md }}
+      />
+      {offerToReject && (
+        <RejectOfferSheet
+          requestId={request.id}
+          offer={offerToReject}
+          onClose={() => setOfferToReject(null)}
         />
       )}
-      ListHeaderComponent={header}
-      ListEmptyComponent={
-        <QueryState query={offersQuery}>{() => <WaitingState request={request} />}</QueryState>
-      }
-      ItemSeparatorComponent={ListSeparator}
-      // Otherwise the list scrolls to follow its first card when the order changes.
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
-    />
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: spacing.md, paddingVertical: spacing.xs },
-  header: { gap: spacing.sm, paddingBottom: spacing.sm },
+  content: { paddingHorizontal: spacing.md, paddingTop: spacing.xxs },
+  header: { gap: spacing.xs, paddingBottom: spacing.xs },
   sortChip: { flexGrow: 1, paddingHorizontal: spacing.xs }
 });

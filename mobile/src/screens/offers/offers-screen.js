@@ -12,9 +12,9 @@ import { QueryScreen } from "@/components/query-screen";
 import { Screen } from "@/components/screen";
 import { StatusPill } from "@/components/status-pill";
 import { useSecondsUntil } from "@/components/use-server-time";
+import { LIMITED_FONT_SCALE } from "@/design/tokens";
 import { formatCountdown } from "@/i18n/formats";
 
-import { CancelRequestButton } from "./cancel-request-button";
 import { OfferList } from "./offer-list";
 
 const EXPIRY_WARNING_SECONDS = 60;
@@ -58,7 +58,6 @@ function RequestOffers({ request }) {
       offlineMessage={t("offline")}
       subtitle={t(`common:services.${request.service}`)}
       headerAction={<ExpiryCountdown expiresAt={request.expiresAt} />}
-      footer={<CancelRequestButton requestId={request.id} />}
     >
       <OfferList
         request={request}
@@ -79,6 +78,7 @@ function ExpiryCountdown({ expiresAt }) {
       icon={Timer}
       tone={secondsLeft > EXPIRY_WARNING_SECONDS ? "live" : "warning"}
       label={t("timeLeft", { countdown: formatCountdown(secondsLeft) })}
+      maxFontSizeMultiplier={LIMITED_FONT_SCALE}
     />
   );
 }

@@ -17,26 +17,31 @@ import { ShipmentPills } from "@/components/shipment/shipment-pills";
 import { useFormats } from "@/components/use-formats";
 import { spacing } from "@/design/tokens";
 
-/** The customer's route, load and price, with a way to raise the price. */
+import { CancelRequestButton } from "./cancel-request-button";
+
+/** The customer's route, load and price, with ways to raise the price and to cancel. */
 export function RequestCard({ request }) {
   const { t } = useTranslation("offers");
   const { formatPrice } = useFormats();
   return (
-    <Card>
+    <Card style={styles.card}>
       <RouteSummary {...request} numberOfLines={1} />
       {Boolean(request.scheduledAt || request.weightKg) && (
         <Row wrap gap={spacing.xs}>
           <ShipmentPills request={request} />
         </Row>
       )}
-      <Row>
+      <Row wrap gap={spacing.xxs}>
         <View accessible style={styles.price}>
           <AppText variant="caption" tone="muted">
             {t("yourPrice")}
           </AppText>
           <AppText variant="price">{formatPrice(request.offeredPrice)}</AppText>
         </View>
-        {request.offeredPrice < request.maxPrice && <RaisePriceButton request={request} />}
+        <Row wrap gap={spacing.xxs} style={styles.actions}>
+          <CancelRequestButton requestId={request.id} />
+          {request.offeredPrice < request.maxPrice && <RaisePriceButton request={request} />}
+        </Row>
       </Row>
     </Card>
   );
@@ -80,5 +85,7 @@ function RaisePriceButton({ request }) {
 }
 
 const styles = StyleSheet.create({
-  price: { flex: 1 }
+  card: { gap: spacing.xs, padding: spacing.sm, paddingTop: spacing.xs },
+  price: { flexGrow: 1 },
+  actions: { flexShrink: 1 }
 });

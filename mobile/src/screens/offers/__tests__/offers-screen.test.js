@@ -83,10 +83,20 @@ describe("the list of offers", () => {
     fakeApi.on(`POST /offers/${ANA_OFFER.id}/reject`, () =>
       fakeApi.on("GET /requests/r1/offers", buildPage([{ ...ANA_OFFER, status: "rejected" }]))
     );
-
     await pressButton("Reject the offer from Ana");
 
+    await pressButton("Yes, reject offer");
+
     expect(await screen.findByText("Waiting for offers")).toBeOnTheScreen();
+  });
+
+  it("rejects no offer without a confirmation", async () => {
+    await renderOffers({ offers: [ANA_OFFER] });
+    await pressButton("Reject the offer from Ana");
+
+    await pressButton("Keep offer");
+
+    expect(fakeApi.getRequests(`POST /offers/${ANA_OFFER.id}/reject`)).toEqual([]);
   });
 });
 
