@@ -5,10 +5,10 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { useAddressSearch, useSavedAddresses } from "@/api/addresses";
-import { AppText } from "@/components/app-text";
+import { AddressRow } from "@/components/address-row";
 import { EmptyState } from "@/components/empty-state";
-import { ListRow } from "@/components/list-row";
 import { QueryState } from "@/components/query-state";
+import { SectionTitle } from "@/components/section-title";
 import { spacing } from "@/design/tokens";
 
 import {
@@ -29,7 +29,7 @@ export function SavedAddresses({ text, onSelect }) {
 
   return (
     <>
-      <ListTitle title={t("saved")} />
+      <SectionTitle title={t("saved")} style={styles.title} />
       {addresses.map((address) => (
         <SavedAddressRow
           key={address.id}
@@ -74,26 +74,17 @@ export function SearchResults({ text, position, onSelect }) {
 function AddressList({ title, icon, addresses, onSelect }) {
   return (
     <>
-      <ListTitle title={title} />
+      <SectionTitle title={title} style={styles.title} />
       {addresses.map((address) => (
-        <ListRow
+        <AddressRow
           key={`${address.label}:${address.lat},${address.lng}`}
           icon={icon}
-          tone="muted"
-          title={address.label}
+          label={address.label}
           trailing={null}
           onPress={() => onSelect(address)}
         />
       ))}
     </>
-  );
-}
-
-function ListTitle({ title }) {
-  return (
-    <AppText accessibilityRole="header" variant="label" tone="muted" style={styles.title}>
-      {title}
-    </AppText>
   );
 }
 

@@ -1,5 +1,4 @@
 import { Card } from "@/components/card";
-import { isJobUpcoming } from "@/components/job/job-phase";
 import { hasJobStarted } from "@/components/job/job-route";
 import { JobScreen } from "@/components/job/job-screen";
 import { NotificationPermissionBanner } from "@/components/notification-permission-banner";
@@ -16,12 +15,12 @@ export function ActiveJobScreen({ job }) {
   const { provider, vehicle, request } = job;
   return (
     <JobScreen job={job}>
-      {(hasJobStarted(job) || isJobUpcoming(job)) && <RouteSummary {...request} />}
       {!hasJobStarted(job) && <PinCard job={job} />}
       <Card>
         <ProviderLink provider={provider} offerId={job.offerId} />
         <VehicleSummary vehicle={vehicle} />
       </Card>
+      <RouteSummary {...request} />
       <NotificationPermissionBanner role="customer" />
       {isShipment(request) && <TrackingButtons job={job} />}
     </JobScreen>

@@ -38,8 +38,8 @@ export function HomeScreen() {
         {t("greeting", { name: firstName })}
       </AppText>
       <Button icon={Search} label={t("whereTo")} onPress={searchDestination} />
-      <ServiceTiles onSelect={(service) => startRequest({ service })} />
       <OpenWorkList />
+      <ServiceTiles onSelect={(service) => startRequest({ service })} />
       <LocationPermissionBanner message={t("common:pickupNeedsLocation")} />
       <RecentDestinations onSelect={(dropoff) => startRequest({ service: "ride", dropoff })} />
     </MapScreen>

@@ -2,24 +2,23 @@ import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import { useOpenJobs } from "@/api/jobs";
+import { useActiveProviderJob, useOpenJobs } from "@/api/jobs";
 import { useOpenRequests } from "@/api/requests";
 import { AppText } from "@/components/app-text";
 import { Card } from "@/components/card";
 import { LoadErrorBanner } from "@/components/connection-banner";
 import { getJobPhase } from "@/components/job/job-phase";
 import { ListRow } from "@/components/list-row";
-import { NotificationPermissionBanner } from "@/components/notification-permission-banner";
 import { SERVICE_ICONS } from "@/components/services";
 import { useFormats } from "@/components/use-formats";
 import { spacing } from "@/design/tokens";
 
-/** One card for each of the customer's open jobs and requests. */
+/** One card for each of the customer's open jobs and requests, and for their job as a provider. */
 export function OpenWorkList() {
   const { t } = useTranslation("home");
   const jobs = useOpenJobs("customer");
   const requests = useOpenRequests();
-  const hasOpenWork = jobs.data?.length > 0 || requests.data?.length > 0;
+  const providerJob = useActiveProviderJob();
 
   return (
     <>
@@ -27,6 +26,14 @@ export function OpenWorkList() {
         error={jobs.error ?? requests.error}
         onRetry={() => Promise.all([jobs.refetch(), requests.refetch()])}
       />
+      {providerJob && (
+        <OpenWorkCard
+          href={`/jobs/${providerJob.id}`}
+          request={providerJob.request}
+          status={t("providerJob")}
+          price={providerJob.agreedPrice}
+        />
+      )}
       {jobs.data?.map((job) => (
         <OpenWorkCard
           key={job.id}
@@ -47,7 +54,6 @@ export function OpenWorkList() {
           isScheduled={request.scheduledAt !== null}
         />
       ))}
-      {hasOpenWork && <NotificationPermissionBanner role="customer" />}
     </>
   );
 }
@@ -72,6 +78,7 @@ function OpenWorkCard({ href, request, status, price, isScheduled }) {
         subtitle={
           isScheduled ? `${formatDateTime(request.scheduledAt)}\n${destination}` : destination
         }
+        subtitleLineCount={isScheduled ? 3 : 1}
         trailing={<AppText variant="heading">{formatPrice(price)}</AppText>}
       />
     </Card>

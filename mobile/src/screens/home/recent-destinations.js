@@ -9,6 +9,7 @@ import {
   SavedAddressRow,
   useUnsavedRecentAddresses
 } from "@/components/address/saved-address";
+import { AddressRow } from "@/components/address-row";
 import { ListRow } from "@/components/list-row";
 
 const MAX_ROW_COUNT = 3;
@@ -35,11 +36,10 @@ export function RecentDestinations({ onSelect }) {
         />
       ))}
       {recentAddresses.slice(0, MAX_ROW_COUNT - pinnedAddresses.length).map((address, index) => (
-        <ListRow
+        <AddressRow
           key={index}
           icon={Clock}
-          tone="muted"
-          title={address.label}
+          label={address.label}
           onPress={() => onSelect(address)}
         />
       ))}

@@ -9,11 +9,15 @@ import { spacing } from "@/design/tokens";
 
 // The window width that fits the longest word of four tiles in one row, at the default text size.
 const MIN_SINGLE_ROW_WIDTH = 360;
+const MIN_HALF_TILE_WIDTH = 110;
 
 export function ServiceTiles({ onSelect }) {
   const { t } = useTranslation();
   const { width, fontScale } = useWindowDimensions();
   const isSingleRow = width >= MIN_SINGLE_ROW_WIDTH * fontScale;
+  const tileStyle = isSingleRow
+    ? styles.quarterTile
+    : [styles.halfTile, { minWidth: MIN_HALF_TILE_WIDTH * fontScale }];
 
   return (
     <View style={styles.tiles}>
@@ -22,7 +26,7 @@ export function ServiceTiles({ onSelect }) {
           key={service}
           accessibilityHint={t(`serviceDescriptions.${service}`)}
           onPress={() => onSelect(service)}
-          style={[styles.tile, isSingleRow ? styles.quarterTile : styles.halfTile]}
+          style={[styles.tile, tileStyle]}
         >
           <IconCircle icon={SERVICE_ICONS[service]} size={isSingleRow ? 44 : 36} />
           <AppText variant="label" centered={isSingleRow} style={styles.label}>

@@ -37,6 +37,16 @@ it.each([
   expect(view).toHavePathname(`${path}/${item.id}`);
 });
 
+it("opens the job that the user is carrying out as a provider", async () => {
+  const job = buildJob({ role: "provider" });
+  fakeApi.on("GET /jobs", buildPage([job]));
+  const view = await renderScreen(<HomeScreen />);
+
+  await pressButton(/Your job as a provider/);
+
+  expect(view).toHavePathname(`/jobs/${job.id}`);
+});
+
 it("loads the open job on a retry", async () => {
   fakeApi.disconnect("GET /jobs");
   await renderScreen(<HomeScreen />, { hasFakeTimers: true });
