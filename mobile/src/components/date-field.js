@@ -3,13 +3,14 @@ import Calendar from "lucide-react-native/icons/calendar";
 import { useState } from "react";
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { Keyboard, StyleSheet, View } from "react-native";
+import { Keyboard, StyleSheet } from "react-native";
 
 import { useAdapters } from "@/adapters";
 import { colors, CONTROL_HEIGHT, iconSizes, spacing } from "@/design/tokens";
 import { formatDate, formatDateTime } from "@/i18n/formats";
 
 import { AppText } from "./app-text";
+import { Field } from "./field";
 import { FieldMessage } from "./field-message";
 import { getFieldStyle } from "./field-style";
 import { ScalePressable } from "./scale-pressable";
@@ -53,10 +54,7 @@ export function DateField({
   }
 
   return (
-    <View style={styles.field}>
-      <AppText variant="label" tone="muted">
-        {label}
-      </AppText>
+    <Field label={label}>
       <ScalePressable
         accessibilityLabel={label}
         aria-valuetext={text}
@@ -80,12 +78,11 @@ export function DateField({
           onCancel={() => setIsOpen(false)}
         />
       )}
-    </View>
+    </Field>
   );
 }
 
 const styles = StyleSheet.create({
-  field: { gap: spacing.xs },
   box: {
     minHeight: CONTROL_HEIGHT,
     flexDirection: "row",

@@ -5,6 +5,8 @@ import { useFormState } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { toast } from "sonner-native";
 
+import { useIsUploading } from "@/api/files";
+
 import { navigateBack } from "./back-button";
 import { Button } from "./button";
 import { ConfirmSheet } from "./confirm-sheet";
@@ -27,6 +29,7 @@ export function EditScreen({
 }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isUploading = useIsUploading();
   const { isDirty } = useFormState({ control: form.control });
   const [blockedAction, setBlockedAction] = useState(null);
   const submitForm = form.handleSubmit((values) => onSubmit(values));
@@ -49,7 +52,7 @@ export function EditScreen({
           <ErrorBanner error={mutation.error} />
           <Button
             label={submitLabel ?? t("save")}
-            loading={mutation.isPending}
+            loading={isUploading || mutation.isPending}
             onPress={submitForm}
           />
         </>

@@ -8,7 +8,7 @@ import { IconCircle } from "./icon-circle";
 import { ScalePressable } from "./scale-pressable";
 
 /** One row of a list. With `onPress` it ends in a chevron, unless `trailing` is given or null. */
-export function ListRow({ icon, tone, title, subtitle, trailing, ...props }) {
+export function ListRow({ icon, tone, title, subtitle, subtitleLineCount, trailing, ...props }) {
   const Container = props.onPress ? ScalePressable : View;
   const hasChevron = Boolean(props.onPress) && trailing === undefined;
 
@@ -20,7 +20,7 @@ export function ListRow({ icon, tone, title, subtitle, trailing, ...props }) {
           {title}
         </AppText>
         {Boolean(subtitle) && (
-          <AppText variant="caption" tone="muted">
+          <AppText variant="caption" tone="muted" numberOfLines={subtitleLineCount}>
             {subtitle}
           </AppText>
         )}

@@ -6,7 +6,7 @@ import { ActivityIndicator, StyleSheet, View } from "react-native";
 
 import { colors, radii, spacing, tones } from "@/design/tokens";
 
-import { AppText } from "./app-text";
+import { Field } from "./field";
 import { Button } from "./button";
 import { CameraDeniedBanner } from "./camera-denied-banner";
 import { RemoteImage } from "./remote-image";
@@ -20,10 +20,7 @@ export function PhotoInput({ label, picker, children, ...previewProps }) {
   const { t } = useTranslation();
 
   return (
-    <View style={styles.field}>
-      <AppText variant="label" tone="muted">
-        {label}
-      </AppText>
+    <Field label={label}>
       <Row gap={spacing.md}>
         <PhotoPreview {...previewProps} />
         <View style={styles.actions}>
@@ -45,7 +42,7 @@ export function PhotoInput({ label, picker, children, ...previewProps }) {
       </Row>
       {children}
       {picker.isCameraDenied && <CameraDeniedBanner />}
-    </View>
+    </Field>
   );
 }
 
@@ -63,7 +60,6 @@ function PhotoPreview({ url, localUri, isRound, isUploading }) {
 }
 
 const styles = StyleSheet.create({
-  field: { gap: spacing.xs },
   actions: { flex: 1, gap: spacing.xs },
   preview: {
     width: 96,

@@ -19,7 +19,7 @@ export function PostAgainButton({ request, variant }) {
 }
 
 function getDraftFields(request) {
-  const isStillAhead = Date.parse(request.scheduledAt) > getServerTime();
+  const isScheduledInFuture = Date.parse(request.scheduledAt) > getServerTime();
   return {
     service: request.service,
     pickup: request.pickup,
@@ -30,7 +30,7 @@ function getDraftFields(request) {
     weightKg: request.weightKg,
     photoUrl: request.photoUrl,
     recipientName: request.recipientName ?? "",
-    scheduledAt: isStillAhead ? request.scheduledAt : null,
+    scheduledAt: isScheduledInFuture ? request.scheduledAt : null,
     offeredPrice: request.offeredPrice
   };
 }

@@ -2,14 +2,14 @@ import Minus from "lucide-react-native/icons/minus";
 import Plus from "lucide-react-native/icons/plus";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, TextInput, View } from "react-native";
+import { StyleSheet, TextInput } from "react-native";
 
 import { useConfig } from "@/api/config";
 import { colors, LIMITED_FONT_SCALE, spacing, typography } from "@/design/tokens";
 import { formatPrice } from "@/i18n/formats";
 import { parsePriceInput } from "@/i18n/number-input";
 
-import { AppText } from "./app-text";
+import { Field } from "./field";
 import { FieldMessage } from "./field-message";
 import { getFieldStyle, INPUT_APPEARANCE } from "./field-style";
 import { IconButton } from "./icon-button";
@@ -49,10 +49,7 @@ export function PriceInput({ label, value, onChange, min, max, error, hint }) {
   }
 
   return (
-    <View style={styles.field}>
-      <AppText variant="label" tone="muted">
-        {label}
-      </AppText>
+    <Field label={label}>
       <Row
         gap={spacing.xs}
         style={[styles.box, getFieldStyle({ isFocused, hasError: Boolean(error) })]}
@@ -85,12 +82,11 @@ export function PriceInput({ label, value, onChange, min, max, error, hint }) {
         />
       </Row>
       <FieldMessage error={error} hint={hint} centered />
-    </View>
+    </Field>
   );
 }
 
 const styles = StyleSheet.create({
-  field: { gap: spacing.xs },
   box: { padding: spacing.sm },
   input: {
     flex: 1,

@@ -25,7 +25,9 @@ export function QueryState({ query, children }) {
         title={t("loadFailed")}
         message={getErrorMessage(query.error)}
       >
-        <Button variant="secondary" label={t("retry")} onPress={() => query.refetch()} />
+        {query.error.code !== "not_found" && (
+          <Button variant="secondary" label={t("retry")} onPress={() => query.refetch()} />
+        )}
       </EmptyState>
     );
   }

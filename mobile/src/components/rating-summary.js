@@ -1,11 +1,11 @@
-import Star from "lucide-react-native/icons/star";
 import { useTranslation } from "react-i18next";
 
-import { colors, iconSizes, spacing } from "@/design/tokens";
+import { spacing } from "@/design/tokens";
 import { formatRating } from "@/i18n/formats";
 
 import { AppText } from "./app-text";
 import { Row } from "./row";
+import { StarIcon } from "./star-icon";
 
 export function RatingSummary({ ratingAvg, ratingCount }) {
   const { t } = useTranslation();
@@ -26,7 +26,7 @@ export function RatingSummary({ ratingAvg, ratingCount }) {
       accessibilityLabel={t("rating", { rating, count: ratingCount })}
       gap={spacing.xxs}
     >
-      <Star color={colors.warning} fill={colors.warning} size={iconSizes.sm} />
+      <StarIcon isFilled />
       <AppText variant="label">{rating}</AppText>
       <AppText variant="caption" tone="muted">
         ({ratingCount})

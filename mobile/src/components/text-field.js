@@ -1,9 +1,9 @@
 import { useState } from "react";
-import { StyleSheet, TextInput, View } from "react-native";
+import { StyleSheet, TextInput } from "react-native";
 
 import { colors, CONTROL_HEIGHT, spacing, typography } from "@/design/tokens";
 
-import { AppText } from "./app-text";
+import { Field } from "./field";
 import { FieldMessage } from "./field-message";
 import { getFieldStyle, INPUT_APPEARANCE } from "./field-style";
 import { Row } from "./row";
@@ -18,10 +18,7 @@ export function TextField({ label, error, hint, prefix, suffix, onBlur, ...input
   }
 
   return (
-    <View style={styles.field}>
-      <AppText variant="label" tone="muted">
-        {label}
-      </AppText>
+    <Field label={label}>
       <Row style={[styles.box, getFieldStyle({ isFocused, hasError: Boolean(error) })]}>
         {prefix}
         <TextInput
@@ -35,12 +32,11 @@ export function TextField({ label, error, hint, prefix, suffix, onBlur, ...input
         {suffix}
       </Row>
       <FieldMessage error={error} hint={hint} />
-    </View>
+    </Field>
   );
 }
 
 const styles = StyleSheet.create({
-  field: { gap: spacing.xs },
   box: { paddingHorizontal: spacing.md },
   input: {
     flex: 1,

@@ -2,14 +2,14 @@ import { z } from "zod/v3";
 
 import { formatPhone, parsePhoneInput } from "@/i18n/phone";
 
-const MAX_NAME_LENGTH = 80;
+export const MAX_NAME_LENGTH = 80;
 export const MAX_CONTACT_COUNT = 3;
 
 const nameSchema = z
   .string()
   .trim()
   .min(1, "profile:nameRequired")
-  .max(MAX_NAME_LENGTH, "profile:nameTooLong");
+  .max(MAX_NAME_LENGTH, "common:nameTooLong");
 
 export const identitySchema = z.object({
   photoUrl: z.string({ message: "profile:photoRequired" }),

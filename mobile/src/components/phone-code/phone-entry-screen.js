@@ -7,6 +7,7 @@ import { useTranslation } from "react-i18next";
 import { z } from "zod/v3";
 
 import { useConfig } from "@/api/config";
+import { useIsOffline } from "@/api/connection-status";
 
 import { createPhoneSchema } from "../account/schemas";
 import { AppText } from "../app-text";
@@ -29,6 +30,7 @@ export function PhoneEntryScreen({
 }) {
   const { t } = useTranslation("signIn");
   const { country } = useConfig().data;
+  const isOffline = useIsOffline();
   const [recipientPhone, setRecipientPhone] = useState(null);
   const [resendSeconds, startResendCooldown] = useCooldown();
   const { control, handleSubmit } = useForm({
@@ -64,8 +66,13 @@ export function PhoneEntryScreen({
       {...screenProps}
       footer={
         <>
-          <ErrorBanner error={sendCode.error} onRetry={submitForm} />
-          <Button label={t("sendCode")} loading={sendCode.isPending} onPress={submitForm} />
+          {!isOffline && <ErrorBanner error={sendCode.error} onRetry={submitForm} />}
+          <Button
+            label={t("sendCode")}
+            disabled={isOffline}
+            loading={sendCode.isPending}
+            onPress={submitForm}
+          />
         </>
       }
     >

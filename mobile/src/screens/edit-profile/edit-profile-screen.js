@@ -7,11 +7,11 @@ import { IdentityFields } from "@/components/account/identity-fields";
 import { identitySchema } from "@/components/account/schemas";
 import { Banner } from "@/components/banner";
 import { EditScreen } from "@/components/edit-screen";
-import { QueryState } from "@/components/query-state";
+import { QueryScreen } from "@/components/query-screen";
 
 export function EditProfileScreen() {
   return (
-    <QueryState query={useMe()}>{(account) => <EditProfileForm account={account} />}</QueryState>
+    <QueryScreen query={useMe()}>{(account) => <EditProfileForm account={account} />}</QueryScreen>
   );
 }
 

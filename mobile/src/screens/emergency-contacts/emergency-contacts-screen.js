@@ -8,10 +8,12 @@ import { ContactFields } from "@/components/account/contact-fields";
 import { createContactsSchema, getContactValues } from "@/components/account/schemas";
 import { AppText } from "@/components/app-text";
 import { EditScreen } from "@/components/edit-screen";
-import { QueryState } from "@/components/query-state";
+import { QueryScreen } from "@/components/query-screen";
 
 export function EmergencyContactsScreen() {
-  return <QueryState query={useMe()}>{(account) => <ContactsForm account={account} />}</QueryState>;
+  return (
+    <QueryScreen query={useMe()}>{(account) => <ContactsForm account={account} />}</QueryScreen>
+  );
 }
 
 function ContactsForm({ account }) {

@@ -1,10 +1,7 @@
-import { zodResolver } from "@hookform/resolvers/zod";
 import { router } from "expo-router";
 import { useEffect } from "react";
-import { useController, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { toast } from "sonner-native";
-import { z } from "zod/v3";
 
 import { useIsOffline } from "@/api/connection-status";
 import { useCreateRequest } from "@/api/requests";
@@ -18,6 +15,7 @@ import { Row } from "@/components/row";
 import { Screen } from "@/components/screen";
 import { ShipmentPills } from "@/components/shipment/shipment-pills";
 import { useFormats } from "@/components/use-formats";
+import { usePriceForm } from "@/components/use-price-form";
 import { spacing } from "@/design/tokens";
 import {
   clearRequestDraft,
@@ -44,25 +42,21 @@ function OfferedPriceForm({ quote }) {
   const createRequest = useCreateRequest();
   const isOffline = useIsOffline();
   const { minPrice, maxPrice, referencePrice } = quote;
-  const { control, handleSubmit } = useForm({
-    resolver: zodResolver(z.object({ offeredPrice: z.number().min(minPrice).max(maxPrice) })),
-    defaultValues: { offeredPrice: draft.offeredPrice ?? referencePrice }
+  const { handleSubmit, inputProps } = usePriceForm({
+    initialPrice: draft.offeredPrice ?? referencePrice,
+    min: minPrice,
+    max: maxPrice
   });
-  const { field, fieldState } = useController({ control, name: "offeredPrice" });
-  const submitForm = handleSubmit(({ offeredPrice }) =>
+  const submitForm = handleSubmit(({ price }) =>
     createRequest.mutate(
       {
         ...draft,
         recipientName: draft.recipientName.trim() || null,
-        offeredPrice
+        offeredPrice: price
       },
       { onSuccess: reportIgnoredChanges }
     )
   );
-  const rangeMessage = t("common:priceRange", {
-    min: formatPrice(minPrice),
-    max: formatPrice(maxPrice)
-  });
   const createdRequestId = createRequest.data?.id;
 
   useEffect(() => {
@@ -80,7 +74,7 @@ function OfferedPriceForm({ quote }) {
   }
 
   function handlePriceChange(offeredPrice) {
-    field.onChange(offeredPrice);
+    inputProps.onChange(offeredPrice);
     updateRequestDraft({ offeredPrice });
   }
 
@@ -102,15 +96,7 @@ function OfferedPriceForm({ quote }) {
       }
     >
       <RequestSteps currentStep="price" />
-      <PriceInput
-        label={t("yourPrice")}
-        value={field.value}
-        onChange={handlePriceChange}
-        min={minPrice}
-        max={maxPrice}
-        hint={rangeMessage}
-        error={fieldState.invalid && rangeMessage}
-      />
+      <PriceInput label={t("yourPrice")} {...inputProps} onChange={handlePriceChange} />
       <Card>
         <RouteSummary pickup={draft.pickup} stops={draft.stops} dropoff={draft.dropoff} />
         {draft.weightKg !== null && (

@@ -3,10 +3,10 @@ import CalendarClock from "lucide-react-native/icons/calendar-clock";
 import Zap from "lucide-react-native/icons/zap";
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { getServerTime } from "@/api/server-clock";
-import { AppText } from "@/components/app-text";
+import { Field } from "@/components/field";
 import { Chip } from "@/components/chip";
 import { DateField } from "@/components/date-field";
 import { Row } from "@/components/row";
@@ -24,10 +24,7 @@ export function ScheduleField({ control }) {
 
   return (
     <>
-      <View style={styles.field}>
-        <AppText variant="label" tone="muted">
-          {t("question")}
-        </AppText>
+      <Field label={t("question")}>
         <Row wrap gap={spacing.xs}>
           <Chip
             icon={Zap}
@@ -44,7 +41,7 @@ export function ScheduleField({ control }) {
             style={styles.option}
           />
         </Row>
-      </View>
+      </Field>
       {isScheduled && (
         <DateField
           control={control}
@@ -64,6 +61,5 @@ function getDefaultTime() {
 }
 
 const styles = StyleSheet.create({
-  field: { gap: spacing.xs },
   option: { flexGrow: 1, minWidth: "45%" }
 });

@@ -2,11 +2,11 @@ import dayjs from "dayjs";
 import { z } from "zod/v3";
 
 import { getServerTime } from "@/api/server-clock";
+import { MAX_NAME_LENGTH } from "@/components/account/schemas";
 
 export const SIZE_CLASSES = ["small", "medium", "large", "extra_large"];
 
 const MAX_WEIGHT_KG = 30_000;
-const MAX_NAME_LENGTH = 80;
 const MAX_SCHEDULE_DAYS = 30;
 
 /** Returns the bounds of `scheduledAt` at this moment. */
@@ -22,7 +22,7 @@ function isInScheduleRange(timestamp) {
 }
 
 export const deliverySchema = z.object({
-  recipientName: z.string().trim().max(MAX_NAME_LENGTH, "shipment:recipient.tooLong")
+  recipientName: z.string().trim().max(MAX_NAME_LENGTH, "common:nameTooLong")
 });
 
 export const loadSchema = deliverySchema.extend({

@@ -7,9 +7,10 @@ import Refrigerator from "lucide-react-native/icons/refrigerator";
 import Sofa from "lucide-react-native/icons/sofa";
 import Tv from "lucide-react-native/icons/tv";
 import { useController } from "react-hook-form";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { AppText } from "@/components/app-text";
+import { Field } from "@/components/field";
 import { Card } from "@/components/card";
 import { FieldMessage } from "@/components/field-message";
 import { Row } from "@/components/row";
@@ -17,6 +18,8 @@ import { useServiceTranslation } from "@/components/use-service-translation";
 import { iconSizes, spacing, tones } from "@/design/tokens";
 
 import { SIZE_CLASSES } from "./shipment-schema";
+
+const MIN_OPTION_WIDTH = 120;
 
 const SIZE_ICONS = {
   parcel: { small: Mail, medium: Backpack, large: Luggage, extra_large: Tv },
@@ -29,10 +32,7 @@ export function SizeField({ control, service }) {
   const { field, fieldState } = useController({ control, name: "sizeClass" });
 
   return (
-    <View accessibilityRole="radiogroup" style={styles.field}>
-      <AppText variant="label" tone="muted">
-        {t("size.label")}
-      </AppText>
+    <Field accessibilityRole="radiogroup" label={t("size.label")}>
       <View style={styles.options}>
         {SIZE_CLASSES.map((sizeClass) => (
           <SizeOption
@@ -46,17 +46,19 @@ export function SizeField({ control, service }) {
         ))}
       </View>
       <FieldMessage error={fieldState.error && t(fieldState.error.message)} />
-    </View>
+    </Field>
   );
 }
 
 function SizeOption({ icon: Icon, label, example, isChecked, onPress }) {
+  const minWidth = MIN_OPTION_WIDTH * useWindowDimensions().fontScale;
+
   return (
     <Card
       accessibilityRole="radio"
       aria-checked={isChecked}
       onPress={onPress}
-      style={[styles.option, isChecked && styles.checkedOption]}
+      style={[styles.option, { minWidth }, isChecked && styles.checkedOption]}
     >
       <Row gap={spacing.xs}>
         <Icon color={tones[isChecked ? "live" : "accent"].color} size={iconSizes.md} />
@@ -72,7 +74,6 @@ function SizeOption({ icon: Icon, label, example, isChecked, onPress }) {
 }
 
 const styles = StyleSheet.create({
-  field: { gap: spacing.xs },
   options: { flexDirection: "row", flexWrap: "wrap", gap: spacing.xs },
   option: { flexGrow: 1, flexBasis: "40%", gap: spacing.xxs, padding: spacing.sm },
   checkedOption: { borderColor: tones.live.color, backgroundColor: tones.live.fill },

@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 
 import { useMe, useReplaceEmergencyContacts, useUpdateMe } from "@/api/account";
 import { useConfig } from "@/api/config";
+import { useIsUploading } from "@/api/files";
 import { ContactFields } from "@/components/account/contact-fields";
 import { IdentityFields } from "@/components/account/identity-fields";
 import {
@@ -31,6 +32,7 @@ function ProfileSetupForm({ account }) {
   const { country } = useConfig().data;
   const replaceContacts = useReplaceEmergencyContacts();
   const updateAccount = useUpdateMe();
+  const isUploading = useIsUploading();
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(identitySchema.extend(createContactsSchema(country).shape)),
     defaultValues: {
@@ -53,7 +55,7 @@ function ProfileSetupForm({ account }) {
           <ErrorBanner error={replaceContacts.error ?? updateAccount.error} />
           <Button
             label={t("common:continue")}
-            loading={replaceContacts.isPending || updateAccount.isPending}
+            loading={isUploading || replaceContacts.isPending || updateAccount.isPending}
             onPress={submitForm}
           />
         </>

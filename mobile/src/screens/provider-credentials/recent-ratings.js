@@ -1,13 +1,11 @@
-import Star from "lucide-react-native/icons/star";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/app-text";
 import { Row } from "@/components/row";
-import { colors, iconSizes, spacing } from "@/design/tokens";
+import { STAR_COUNTS, StarIcon } from "@/components/star-icon";
+import { colors, spacing } from "@/design/tokens";
 import { formatDate } from "@/i18n/formats";
-
-const STAR_COUNTS = [1, 2, 3, 4, 5];
 
 /** @param {{ ratings: import("@/api/schema").AnonymousRating[] }} props */
 export function RecentRatings({ ratings }) {
@@ -19,12 +17,7 @@ export function RecentRatings({ ratings }) {
       <Row style={styles.header}>
         <Row accessible accessibilityLabel={t("rate:stars", { count: stars })} gap={2}>
           {STAR_COUNTS.map((count) => (
-            <Star
-              key={count}
-              size={iconSizes.sm}
-              color={count <= stars ? colors.warning : colors.textMuted}
-              fill={count <= stars ? colors.warning : "none"}
-            />
+            <StarIcon key={count} isFilled={count <= stars} />
           ))}
         </Row>
         <AppText variant="caption" tone="muted">

@@ -56,7 +56,6 @@ export function RatingForm({ job }) {
         </>
       }
     >
-      <OutcomeCard job={job} />
       <View style={styles.question}>
         <Avatar name={otherParty.name} photoUrl={otherParty.photoUrl} size={80} />
         <AppText variant="heading" centered>
@@ -68,6 +67,7 @@ export function RatingForm({ job }) {
           error={starsState.error && t(starsState.error.message)}
         />
       </View>
+      <OutcomeCard job={job} />
       <FormTextField control={control} name="comment" label={t("comment")} multiline />
       <ReportButton job={job} />
     </Screen>

@@ -1,13 +1,11 @@
-import Star from "lucide-react-native/icons/star";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { FieldMessage } from "@/components/field-message";
 import { Row } from "@/components/row";
 import { ScalePressable } from "@/components/scale-pressable";
-import { colors, spacing } from "@/design/tokens";
-
-const STAR_COUNTS = [1, 2, 3, 4, 5];
+import { STAR_COUNTS, StarIcon } from "@/components/star-icon";
+import { spacing } from "@/design/tokens";
 
 /** Five stars. `value` is 0 until one is chosen. */
 export function StarInput({ value, onChange, error }) {
@@ -24,12 +22,7 @@ export function StarInput({ value, onChange, error }) {
             onPress={() => onChange(count)}
             style={styles.star}
           >
-            <Star
-              size={40}
-              strokeWidth={1.5}
-              color={count <= value ? colors.warning : colors.textMuted}
-              fill={count <= value ? colors.warning : "none"}
-            />
+            <StarIcon size={40} isFilled={count <= value} />
           </ScalePressable>
         ))}
       </Row>

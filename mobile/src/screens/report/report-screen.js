@@ -1,12 +1,12 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useController, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
 import { z } from "zod/v3";
 
 import { useJob } from "@/api/jobs";
 import { useCreateReport } from "@/api/reports";
 import { AppText } from "@/components/app-text";
+import { Field } from "@/components/field";
 import { Card } from "@/components/card";
 import { Chip } from "@/components/chip";
 import { EditScreen } from "@/components/edit-screen";
@@ -50,10 +50,7 @@ function ReportForm({ job }) {
       submitLabel={t("submit")}
       successMessage={t("done")}
     >
-      <View style={styles.categories}>
-        <AppText variant="label" tone="muted">
-          {t("category")}
-        </AppText>
+      <Field label={t("category")}>
         <Row wrap gap={spacing.xs}>
           {CATEGORIES.map((category) => (
             <Chip
@@ -65,7 +62,7 @@ function ReportForm({ job }) {
           ))}
         </Row>
         <FieldMessage error={fieldState.error && t("categoryRequired")} />
-      </View>
+      </Field>
       {field.value === "safety" && (
         <Card tone="error">
           <AppText>{t("danger")}</AppText>
@@ -82,7 +79,3 @@ function ReportForm({ job }) {
     </EditScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  categories: { gap: spacing.xs }
-});

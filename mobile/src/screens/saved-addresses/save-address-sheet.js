@@ -8,13 +8,12 @@ import { useTranslation } from "react-i18next";
 import { z } from "zod/v3";
 
 import { useSaveAddress } from "@/api/addresses";
+import { MAX_NAME_LENGTH } from "@/components/account/schemas";
 import { Button } from "@/components/button";
 import { ErrorBanner } from "@/components/error-banner";
 import { FormTextField } from "@/components/form-text-field";
 import { ListRow } from "@/components/list-row";
 import { Sheet } from "@/components/sheet";
-
-const MAX_NAME_LENGTH = 80;
 
 const presetAddressSchema = z.object({});
 const namedAddressSchema = z.object({
@@ -22,7 +21,7 @@ const namedAddressSchema = z.object({
     .string()
     .trim()
     .min(1, "savedAddresses:name.required")
-    .max(MAX_NAME_LENGTH, "savedAddresses:name.tooLong")
+    .max(MAX_NAME_LENGTH, "common:nameTooLong")
 });
 
 /** Saves `location` as `address`, with a name unless it is Home or Work. Hidden without one. */

@@ -1,4 +1,5 @@
 import { screen } from "@testing-library/react-native";
+import { launchImageLibraryAsync } from "expo-image-picker";
 
 import { buildUser } from "@test/factories";
 import { fakeApi } from "@test/fake-api";
@@ -6,9 +7,11 @@ import { enterText, pressButton } from "@test/interactions";
 import { renderApp } from "@test/render";
 import { buildPendingProvider, buildVerifiedProvider } from "@test/verification-factories";
 
-async function openEditProfile(user = buildUser()) {
+jest.mock("expo-image-picker");
+
+async function openEditProfile(user = buildUser(), renderOptions = {}) {
   fakeApi.on("PATCH /me", ({ body }) => ({ ...user, ...body }));
-  await renderApp({ url: "/profile", user });
+  await renderApp({ url: "/profile", user, ...renderOptions });
   await pressButton(/Edit profile/);
 }
 
@@ -28,6 +31,16 @@ it("shows a failed save", async () => {
   await pressButton("Save");
 
   expect(await screen.findByText(/can't reach Trato/)).toBeOnTheScreen();
+});
+
+it("blocks saving while the photo uploads", async () => {
+  launchImageLibraryAsync.mockResolvedValue({ assets: [{ uri: "file:///photo.jpg" }] });
+  const uploadFile = () => new Promise(() => {});
+  await openEditProfile(buildUser(), { adapters: { uploadFile }, hasFakeTimers: true });
+
+  await pressButton("Open gallery");
+
+  expect(await screen.findByRole("button", { name: "Save", busy: true })).toBeDisabled();
 });
 
 it("goes back without a question when nothing has changed", async () => {

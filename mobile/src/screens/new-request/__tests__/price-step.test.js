@@ -6,7 +6,7 @@ import { fakeApi } from "@test/fake-api";
 import { setNetworkType } from "@test/fake-network";
 import { enterText, pressButton } from "@test/interactions";
 
-import { mockRequestFormApi, openRouteStep } from "./request-form";
+import { mockRequestFormApi, openRouteStep, QUOTE } from "./request-form";
 
 async function openPriceStep({ notes = "" } = {}) {
   const view = await openRouteStep();
@@ -71,6 +71,23 @@ it.each([
   await postRequest(text);
 
   expect(getPostedBodies()).toHaveLength(expectedCount);
+});
+
+describe("a minimum price with cents", () => {
+  beforeEach(async () => {
+    fakeApi.on("POST /quotes", { ...QUOTE, minPrice: 15920 });
+    await openPriceStep();
+  });
+
+  it("is rounded up in the hint", async () => {
+    expect(await screen.findByText("Offer between $160 and $530.")).toBeOnTheScreen();
+  });
+
+  it("is accepted when typed", async () => {
+    await postRequest("159.20");
+
+    expect(getPostedBodies()).toMatchObject([{ offeredPrice: 15920 }]);
+  });
 });
 
 it("opens Offers for the posted request", async () => {

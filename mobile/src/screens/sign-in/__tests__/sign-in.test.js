@@ -2,6 +2,7 @@ import { screen } from "@testing-library/react-native";
 
 import { buildUser } from "@test/factories";
 import { fakeApi } from "@test/fake-api";
+import { setNetworkType } from "@test/fake-network";
 import { advanceClock, enterText, pressButton } from "@test/interactions";
 import { renderApp } from "@test/render";
 
@@ -37,6 +38,16 @@ describe("the phone number", () => {
     await submitPhone();
 
     expect(await screen.findByRole("button", { name: "Try again" })).toBeOnTheScreen();
+  });
+
+  it("replaces its connection error with the offline banner", async () => {
+    fakeApi.disconnect("POST /auth/code");
+    await submitPhone();
+    await screen.findByText(/can't reach Trato/);
+
+    await setNetworkType("none");
+
+    expect(screen.getByRole("alert")).toHaveTextContent(/You're offline/);
   });
 
   it("names the wait when it has reached the send limit", async () => {

@@ -1,0 +1,21 @@
+import { StyleSheet, View } from "react-native";
+
+import { spacing } from "@/design/tokens";
+
+import { AppText } from "./app-text";
+
+/** A `label` above a control and its messages, which are the `children`. */
+export function Field({ label, children, ...viewProps }) {
+  return (
+    <View style={styles.field} {...viewProps}>
+      <AppText variant="label" tone="muted">
+        {label}
+      </AppText>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: spacing.xs }
+});
