@@ -11,7 +11,7 @@ from alembic.config import Config
 from psycopg import sql
 from sqlalchemy import exc, make_url
 
-from trato.commands.import_addresses import import_bundled_addresses
+from dev.addresses import import_bundled_addresses
 from trato.settings import CoreSettings
 
 SERVER_DIRECTORY = Path(__file__).parents[1]

@@ -3,6 +3,7 @@ import asyncio
 import pytest
 from typer.testing import CliRunner
 
+from dev.addresses import import_bundled_addresses
 from tests.factories.addresses import (
     build_address,
     build_named_point,
@@ -11,7 +12,6 @@ from tests.factories.addresses import (
     write_features,
 )
 from trato.cli import cli
-from trato.commands.import_addresses import import_bundled_addresses
 from trato.services import address_import
 
 
@@ -94,7 +94,7 @@ async def test_failed_import_exits_with_the_cause(run_import, damaged_path):
     result = await run_import(damaged_path)
 
     assert result.exit_code == 1
-    assert "first at row 2: coordinates are not WGS 84 degrees" in result.stderr
+    assert "first at row 2: coordinates are not WGS 84 degrees" in result.output
 
 
 async def test_missing_database_exits_with_the_cause(run_import, address_path, settings):
@@ -103,7 +103,7 @@ async def test_missing_database_exits_with_the_cause(run_import, address_path, s
     result = await run_import(address_path, database_url=database_url)
 
     assert result.exit_code == 1
-    assert "trato_missing_" in result.stderr
+    assert "trato_missing_" in result.output
 
 
 async def test_previous_index_is_served_during_an_import(context, address_path, customer):

@@ -3,8 +3,8 @@
 import pytest
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from dev.addresses import import_bundled_addresses
 from dev.database import create_temporary_database, migrate_database
-from trato.commands.import_addresses import import_bundled_addresses
 from trato.database import create_database_engine
 from trato.domain.distance import calculate_haversine_km
 from trato.schemas.locations import Coordinates

@@ -3,9 +3,11 @@ import sys
 from collections.abc import Awaitable, Callable
 from typing import TypeVar
 
+import psycopg
 from sqlalchemy.exc import DBAPIError
 
 from trato.errors import TratoError
+from trato.gateways.address_files import AddressFileError
 from trato.realtime.transactions import TransactionManager, open_transaction_manager
 from trato.settings import CoreSettings
 
@@ -13,7 +15,10 @@ ResultT = TypeVar("ResultT")
 
 
 def run_with_database(
-    settings: CoreSettings, operation: Callable[[TransactionManager], Awaitable[ResultT]]
+    settings: CoreSettings,
+    operation: Callable[[TransactionManager], Awaitable[ResultT]],
+    *,
+    failure_note: str = "",
 ) -> ResultT:
     """Run `operation` to its end, and exit with a message instead of a traceback if it fails."""
 
@@ -23,7 +28,8 @@ def run_with_database(
 
     try:
         return asyncio.run(run_operation())
-    except TratoError as error:
-        sys.exit(f"Error: {error}")
+    except (TratoError, AddressFileError, psycopg.Error) as error:
+        cause = str(error)
     except DBAPIError as error:
-        sys.exit(f"Error: the database at DATABASE_URL failed: {error.orig}")
+        cause = f"the database at DATABASE_URL failed: {error.orig}"
+    sys.exit(f"Error: {cause}\n{failure_note}".rstrip())
