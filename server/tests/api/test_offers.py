@@ -2,11 +2,13 @@ import asyncio
 from uuid import uuid4
 
 import pytest
+from sqlalchemy import update
 
 from tests.factories.marketplace import create_offer, create_request, post_acceptance, post_offer
-from tests.support.database import count_rows
+from tests.support.database import count_rows, execute_statement
 from tests.support.responses import get_body, get_error, get_items
 from trato.domain.enums import DocumentStatus
+from trato.models.accounts import User
 from trato.models.offers import Offer
 
 
@@ -79,6 +81,12 @@ async def test_unverified_provider_cannot_offer(clients, ride):
     provider = await clients.create_offline_provider(document_status=DocumentStatus.PENDING)
 
     assert get_error(await post_offer(provider, ride)) == (403, "verification_required")
+
+
+async def test_provider_without_a_photo_cannot_offer(provider, ride, context):
+    await execute_statement(context, update(User).values(photo_file_id=None))
+
+    assert get_error(await post_offer(provider, ride)) == (403, "profile_incomplete")
 
 
 async def test_provider_outside_the_radius_cannot_offer(clients, ride):

@@ -56,3 +56,9 @@ async def test_unfinished_job_cannot_be_rated(customer, provider):
 @pytest.mark.parametrize("fields", [{"stars": 0}, {"stars": 6}, {"comment": "x" * 301}])
 async def test_invalid_rating_is_refused(customer, job, fields):
     assert get_error(await post_rating(customer, job, **fields)) == (422, "invalid_input")
+
+
+async def test_comment_is_masked(customer, job):
+    response = await post_rating(customer, job, comment="Call 099 123 456")
+
+    assert get_body(response)["comment"] == "Call •••"

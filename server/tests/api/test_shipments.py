@@ -37,6 +37,12 @@ async def test_recipient_is_shown_after_acceptance(customer, provider):
     assert (await fetch_job(provider, job))["request"]["recipientName"] == PARCEL["recipientName"]
 
 
+async def test_provider_does_not_get_the_recipient_link(customer, provider):
+    job = await create_job(customer, provider, **PARCEL)
+
+    assert (await fetch_job(provider, job))["recipientToken"] is None
+
+
 async def test_shipment_photo_is_readable_only_within_the_radius(customer, provider, clients):
     distant_provider = await clients.create_provider(distance_km=20)
     url = await upload_image(customer, "shipment")
