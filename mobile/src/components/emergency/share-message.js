@@ -18,7 +18,7 @@ export function buildShareMessage({ job, otherPartyName, url, position, at }) {
   const t = i18n.getFixedT(null, "emergency", "message");
   const lines = [
     t("link", { url }),
-    t(`otherParty.${job.role}`, { name: otherPartyName }),
+    t(`otherParty.${job.role}`, { name: otherPartyName, context: job.request.service }),
     job.vehicle && t("vehicle", { replace: job.vehicle }),
     position && t("position", { time: formatTime(at), coordinates: formatCoordinates(position) })
   ];

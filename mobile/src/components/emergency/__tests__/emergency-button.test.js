@@ -8,6 +8,7 @@ import {
   buildConfig,
   buildJob,
   buildProviderSummary,
+  buildRequest,
   buildTimestamp,
   buildUser
 } from "@test/factories";
@@ -120,6 +121,19 @@ describe("Share live location", () => {
         /t\/share-token\n.*Martín Silva\n.*Chevrolet Onix, White, plate SBA 1234\n.*-34.90770, -56.20100$/
       )
     });
+  });
+
+  it.each([
+    ["ride", "Driver"],
+    ["delivery", "Courier"],
+    ["parcel", "Courier"],
+    ["freight", "Carrier"]
+  ])("calls the provider of service=%s %j", async (service, expectedLabel) => {
+    await openSheet({ job: { request: buildRequest({ service }) } });
+
+    await pressButton(CONTACT_BUTTON);
+
+    expect(getWhatsAppDraft().text).toContain(`${expectedLabel}: Martín Silva`);
   });
 
   it("names the customer in a provider's message", async () => {
