@@ -1,15 +1,12 @@
 import CircleX from "lucide-react-native/icons/circle-x";
-import { useTranslation } from "react-i18next";
 
-import { Button } from "@/components/button";
 import { OutcomeScreen } from "@/components/outcome-screen";
 import { PostAgainButton } from "@/components/post-again-button";
-import { navigateToReport } from "@/components/trust/job-trust-menu";
+import { ReportButton } from "@/components/trust/report-button";
 
 import { useCancellationText } from "./use-cancellation-text";
 
 export function CancelledJobScreen({ job }) {
-  const { t } = useTranslation("trust");
   const { title, message } = useCancellationText(job);
 
   return (
@@ -20,7 +17,7 @@ export function CancelledJobScreen({ job }) {
       message={message}
       action={job.role === "customer" && <PostAgainButton request={job.request} />}
     >
-      <Button variant="text" label={t("report.title")} onPress={() => navigateToReport(job)} />
+      <ReportButton job={job} />
     </OutcomeScreen>
   );
 }

@@ -4,7 +4,7 @@ const EARTH_RADIUS_KM = 6371;
 const MINUTES_PER_HOUR = 60;
 
 /** Returns the haversine distance between two positions. */
-export function calculateDistanceKm(from, to) {
+function calculateDistanceKm(from, to) {
   const [fromLat, fromLng, toLat, toLng] = [from.lat, from.lng, to.lat, to.lng].map(
     (degrees) => (degrees * Math.PI) / 180
   );

@@ -59,9 +59,9 @@ export function JobScreen({ job, footer, children }) {
         </>
       )}
       <AgreedPrice job={job} />
-      {!completionEntry && <EndJobButtons job={job} />}
       <Row wrap gap={0} style={styles.secondaryActions}>
         {job.allowedActions.includes("cancel") && <CancelJobButton job={job} />}
+        {!completionEntry && <EndJobButtons job={job} />}
         <ReportButton job={job} />
       </Row>
     </MapScreen>

@@ -18,7 +18,7 @@ const MAX_REASON_LENGTH = 300;
  * @param {string[]} props.reasonKeys The preset reasons. A typed reason is always offered too.
  * @param {(reason: string) => Promise<unknown>} props.onConfirm
  */
-export function ReasonButton({ job, textKey, reasonKeys, onConfirm, style }) {
+export function ReasonButton({ job, textKey, reasonKeys, onConfirm }) {
   const { t } = useServiceTranslation(job.request.service, "job");
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const [reasonKey, setReasonKey] = useState(null);
@@ -34,7 +34,6 @@ export function ReasonButton({ job, textKey, reasonKeys, onConfirm, style }) {
         tone="muted"
         label={t(`${textKey}.open`)}
         onPress={() => setIsSheetVisible(true)}
-        style={style}
       />
       <ConfirmSheet
         visible={isSheetVisible}

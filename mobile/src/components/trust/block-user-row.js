@@ -6,6 +6,7 @@ import { toast } from "sonner-native";
 import { useBlockedUsers, useBlockUser } from "@/api/blocks";
 import { ConfirmSheet } from "@/components/confirm-sheet";
 import { ListRow } from "@/components/list-row";
+import { getFirstName } from "@/i18n/formats";
 
 import { UnblockButton } from "./unblock-button";
 
@@ -21,7 +22,7 @@ export function BlockUserRow({ person, onBlocked }) {
   const [isConfirming, setIsConfirming] = useState(false);
   if (!person.name) return null;
 
-  const [name] = person.name.split(" ");
+  const name = getFirstName(person);
 
   async function confirmBlock() {
     await blockUser.mutateAsync(person.id);

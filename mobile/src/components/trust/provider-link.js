@@ -21,7 +21,7 @@ export function ProviderLink({ provider, offerId }) {
       <PersonSummary
         isVerified
         person={provider}
-        detail={t("job:tripCount", { count: provider.tripCount })}
+        detail={provider.tripCount > 0 && t("job:tripCount", { count: provider.tripCount })}
         trailing={<ChevronRight color={colors.textMuted} size={iconSizes.md} />}
       />
     </ScalePressable>

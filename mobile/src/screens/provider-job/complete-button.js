@@ -13,7 +13,7 @@ import { getErrorMessage } from "@/i18n/error-messages";
 import { completeJob } from "@/outbox/job-progress";
 
 /** Asks first, because completion is final. For a shipment it also takes the proof photo. */
-export function CompleteButton({ job }) {
+export function CompleteButton({ job, disabled }) {
   const { service, recipientName } = job.request;
   const { t } = useServiceTranslation(service, "providerJob", { keyPrefix: "complete" });
   const [isSheetVisible, setIsSheetVisible] = useState(false);
@@ -34,7 +34,7 @@ export function CompleteButton({ job }) {
 
   return (
     <>
-      <Button label={t("open")} onPress={() => setIsSheetVisible(true)} />
+      <Button label={t("open")} disabled={disabled} onPress={() => setIsSheetVisible(true)} />
       <Sheet
         visible={isSheetVisible}
         onClose={closeSheet}

@@ -1,7 +1,7 @@
 import Check from "lucide-react-native/icons/check";
 import Navigation from "lucide-react-native/icons/navigation";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { AppText } from "@/components/app-text";
 import { Button } from "@/components/button";
@@ -21,17 +21,15 @@ export function NavigationCard({ job }) {
   const [destination, ...laterDestinations] = listDestinations(job).slice(passedStopCount);
 
   return (
-    <Card>
+    <Card style={styles.card}>
       {passedStopCount > 0 && <PassedStop job={job} stopNumber={passedStopCount} />}
-      <Row wrap>
-        <View style={styles.address}>
-          <AppText variant="caption" tone="muted">
-            {destination.kind === "stop"
-              ? t("stops.name", { number: passedStopCount + 1 })
-              : t(`common:waypoints.${destination.kind}`)}
-          </AppText>
-          <AppText variant="strong">{destination.label}</AppText>
-        </View>
+      <Row gap={spacing.xs}>
+        <WaypointIcon kind={destination.kind} />
+        <AppText variant="label" tone="muted" style={styles.text}>
+          {destination.kind === "stop"
+            ? t("stops.name", { number: passedStopCount + 1 })
+            : t(`common:waypoints.${destination.kind}`)}
+        </AppText>
         <Button
           compact
           variant="secondary"
@@ -42,10 +40,11 @@ export function NavigationCard({ job }) {
           onPress={() => openNavigation(destination)}
         />
       </Row>
+      <AppText variant="heading">{destination.label}</AppText>
       {laterDestinations.map(({ kind, label }, index) => (
         <Row key={index} gap={spacing.xs}>
           <WaypointIcon kind={kind} />
-          <AppText variant="caption" tone="muted" numberOfLines={1} style={styles.address}>
+          <AppText variant="caption" tone="muted" numberOfLines={1} style={styles.text}>
             {t("stops.then", { address: label })}
           </AppText>
         </Row>
@@ -59,7 +58,7 @@ function PassedStop({ job, stopNumber }) {
   return (
     <Row gap={spacing.xs} style={styles.passedStop}>
       <Check color={colors.success} size={iconSizes.sm} />
-      <AppText variant="caption" tone="muted" numberOfLines={1} style={styles.address}>
+      <AppText variant="caption" tone="muted" numberOfLines={1} style={styles.text}>
         {job.request.stops[stopNumber - 1].label}
       </AppText>
       <Button
@@ -72,6 +71,7 @@ function PassedStop({ job, stopNumber }) {
 }
 
 const styles = StyleSheet.create({
-  address: { flexGrow: 1, flexShrink: 1, flexBasis: 100 },
+  card: { gap: spacing.xs, paddingTop: spacing.sm },
+  text: { flex: 1 },
   passedStop: { marginVertical: -spacing.xs }
 });

@@ -30,7 +30,7 @@ export function PinForm({ job }) {
   }
 
   function describeError(error) {
-    if (isOffline || !error || isLockError(error)) return undefined;
+    if (warning || !error || isLockError(error)) return undefined;
     if (error.code === "network_error") return t("offline");
     if (error.code === "wrong_pin") return t("wrong", { count: error.details.attemptsLeft });
     return getErrorMessage(error);

@@ -4,9 +4,8 @@ import { useTranslation } from "react-i18next";
 import { isJobUpcoming, isProviderEnRoute } from "@/components/job/job-phase";
 import { hasJobStarted } from "@/components/job/job-route";
 import { JobScreen } from "@/components/job/job-screen";
+import { ProviderPermissionBanner } from "@/components/job/provider-permission-banner";
 import { TimelineButton } from "@/components/job/timeline-button";
-import { LocationPermissionBanner } from "@/components/location-permission-banner";
-import { NotificationPermissionBanner } from "@/components/notification-permission-banner";
 import { PersonSummary } from "@/components/person-summary";
 import { RequestNotes } from "@/components/request-notes";
 import { RouteSummary } from "@/components/route-summary";
@@ -28,13 +27,12 @@ export function ProviderJobScreen({ job: loadedJob }) {
 
   return (
     <JobScreen job={job} footer={<NextAction job={job} />}>
-      <LocationPermissionBanner message={t("locationNeeded")} />
       {isJobUpcoming(job) && <RouteSummary {...request} />}
       {isProviderEnRoute(job) && <NavigationCard job={job} />}
-      <NotificationPermissionBanner role="provider" />
-      <ShipmentCard request={request} />
+      <ProviderPermissionBanner locationMessage={t("locationNeeded")} />
       <PersonSummary person={job.customer} />
       <RequestNotes notes={request.notes} />
+      <ShipmentCard request={request} />
       {isShipment(request) && hasJobStarted(job) && <TimelineButton job={job} />}
     </JobScreen>
   );

@@ -78,20 +78,33 @@ describe("a ride with two stops", () => {
     { lat: -34.9058, lng: -56.1913, label: "Plaza Cagancha" }
   ];
 
+  function renderRide(options) {
+    const request = buildRequest({ stops });
+    return renderProviderJob({ request, status: "started", allowedActions: ["complete"] }, options);
+  }
+
   it.each([
     [[], "Yaguarón 1407"],
     [["Stop 1 done"], "Plaza Cagancha"],
     [["Stop 1 done", "Stop 2 done"], "José Ellauri 350"],
     [["Stop 1 done", "Undo"], "Yaguarón 1407"]
   ])("navigates after %j to %s", async (buttonNames, expectedAddress) => {
-    const request = buildRequest({ stops });
-    await renderProviderJob({ request, status: "started", allowedActions: ["complete"] });
+    await renderRide();
 
     for (const name of buttonNames) await pressButton(name);
 
     expect(screen.getByLabelText(/^Navigate to/)).toHaveAccessibleName(
       `Navigate to ${expectedAddress}`
     );
+  });
+
+  it("disables the next stop's button for the duration of a double tap", async () => {
+    jest.useFakeTimers();
+    await renderRide({ hasFakeTimers: true });
+
+    await pressButton("Stop 1 done");
+
+    expect(screen.getByRole("button", { name: "Stop 2 done" })).toBeDisabled();
   });
 });
 

@@ -1,12 +1,16 @@
 import { screen, waitFor } from "@testing-library/react-native";
-import { Linking } from "react-native";
+import { useKeepAwake } from "expo-keep-awake";
+import { Linking, Platform } from "react-native";
 
 import { ProviderJobScreen } from "@/screens/provider-job/provider-job-screen";
 import { buildJob, buildTimestamp, ELLAURI_350, TEATRO_SOLIS } from "@test/factories";
+import { createFakeLocation, createFakePushGateway } from "@test/fake-adapters";
 import { fakeApi } from "@test/fake-api";
 import { setNetworkType } from "@test/fake-network";
 import { advanceClock, enterText, pressButton } from "@test/interactions";
 import { renderJobScreen } from "@test/render-job";
+
+jest.mock("expo-keep-awake", () => ({ useKeepAwake: jest.fn() }));
 
 const PIN_LABEL = "Enter customer PIN";
 const ALLOWED_ACTIONS = {
@@ -36,6 +40,15 @@ it.each([
   expect(Linking.openURL).toHaveBeenCalledWith(
     expect.stringContaining(`${expected.lat},${expected.lng}`)
   );
+});
+
+it("opens the maps app of the platform", async () => {
+  const expectedUrl = Platform.select({ android: /^geo:/, ios: /^https:\/\/maps\.apple\.com\// });
+  await renderProviderJob("assigned");
+
+  await pressButton(/^Navigate to/);
+
+  expect(Linking.openURL).toHaveBeenCalledWith(expect.stringMatching(expectedUrl));
 });
 
 it("asks for the PIN after arrival", async () => {
@@ -96,4 +109,37 @@ it("opens Rate after completion", async () => {
   await pressButton("Completed");
 
   await waitFor(() => expect(screen).toHavePathname("/jobs/j1/rate"));
+});
+
+it("keeps the screen awake", async () => {
+  await renderProviderJob("assigned");
+
+  expect(useKeepAwake).toHaveBeenCalled();
+});
+
+it.each([
+  ["denied", /allow location/],
+  ["granted", /Notifications are off/]
+])("shows one banner without notifications and with location %s", async (permission, expected) => {
+  const adapters = {
+    location: createFakeLocation({ permission }),
+    pushGateway: createFakePushGateway({ permission: "denied" })
+  };
+
+  await renderProviderJob("assigned", {}, { adapters });
+
+  expect(await screen.findByRole("alert")).toHaveTextContent(expected);
+});
+
+it("opens the report of a cancelled job", async () => {
+  fakeApi.on("POST /jobs/j1/cancel", buildProviderJob("cancelled", { allowedActions: [] }));
+  await renderProviderJob("assigned");
+  await pressButton("Cancel trip");
+  await pressButton("Nobody at the pickup");
+  await pressButton("Yes, cancel trip");
+  await screen.findByText("Trip cancelled");
+
+  await pressButton("Report a problem");
+
+  expect(screen).toHavePathname("/jobs/j1/report");
 });

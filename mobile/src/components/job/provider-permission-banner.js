@@ -1,0 +1,12 @@
+import { LocationPermissionBanner } from "@/components/location-permission-banner";
+import { NotificationPermissionBanner } from "@/components/notification-permission-banner";
+import { useLocationPermission } from "@/location/use-location-permission";
+
+/** Asks for one missing permission at a time: the location, and then notifications. */
+export function ProviderPermissionBanner({ locationMessage }) {
+  return useLocationPermission().status === "granted" ? (
+    <NotificationPermissionBanner role="provider" />
+  ) : (
+    <LocationPermissionBanner message={locationMessage} />
+  );
+}
