@@ -3,11 +3,12 @@ import { StyleSheet, View } from "react-native";
 
 import { colors, radii, spacing, tones } from "@/design/tokens";
 
-import { AppText } from "../app-text";
-import { Card } from "../card";
-import { ListRow } from "../list-row";
-import { Row } from "../row";
+import { AppText } from "@/components/app-text";
+import { Card } from "@/components/card";
+import { ListRow } from "@/components/list-row";
+import { Row } from "@/components/row";
 import { STAGE_APPEARANCES } from "./appearance";
+import { summarizeVerification } from "./checklist";
 
 const SEGMENT_COLORS = {
   missing: colors.border,
@@ -19,9 +20,10 @@ const SEGMENT_COLORS = {
   expired: colors.error
 };
 
-/** Shows the stage and progress of a result of `summarizeVerification`, above `children`. */
-export function VerificationCard({ verification: { stage, requiredItems, nextItem }, children }) {
+/** Shows the verification stage of `provider` and its progress, above `children`. */
+export function VerificationCard({ provider, children }) {
   const { t } = useTranslation("onboarding");
+  const { stage, requiredItems, nextItem } = summarizeVerification(provider);
   const { icon, tone } = STAGE_APPEARANCES[stage];
   const message = t(`stages.${stage}.message`, {
     context: nextItem?.state,
@@ -33,6 +35,9 @@ export function VerificationCard({ verification: { stage, requiredItems, nextIte
     <Card tone={tone}>
       <ListRow icon={icon} tone={tone} title={t(`stages.${stage}.title`)} subtitle={message} />
       {hasProgress && <ChecklistProgress items={requiredItems} />}
+      {Boolean(provider.suspensionReason) && (
+        <AppText>{t("stages.suspended.reason", { reason: provider.suspensionReason })}</AppText>
+      )}
       {children}
     </Card>
   );

@@ -4,23 +4,22 @@ import { useTranslation } from "react-i18next";
 
 import { formatDate } from "@/i18n/formats";
 
-import { Banner } from "../banner";
-import { Button } from "../button";
+import { Banner } from "@/components/banner";
+import { Button } from "@/components/button";
 import { getItemPath, summarizeVerification } from "./checklist";
 import { VerificationCard } from "./verification-card";
 
 /** Leads to whatever verification still needs. It renders nothing when there is nothing to do. */
 export function VerificationNotice({ provider }) {
   const { t } = useTranslation("onboarding");
-  const verification = summarizeVerification(provider);
-  const { stage, itemsToRenew } = verification;
-  if (stage === "suspended") return null;
+  const { stage, itemsToRenew } = summarizeVerification(provider);
 
   if (provider.eligibleServices.length === 0) {
+    const isWaitingForStaff = stage === "inReview" || stage === "suspended";
     return (
-      <VerificationCard verification={verification}>
+      <VerificationCard provider={provider}>
         <Button
-          variant={stage === "inReview" ? "secondary" : "primary"}
+          variant={isWaitingForStaff ? "secondary" : "primary"}
           label={t(`stages.${stage}.action`)}
           onPress={openChecklist}
         />

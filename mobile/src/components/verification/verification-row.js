@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { useProvider } from "@/api/provider";
 
-import { ListRow } from "../list-row";
+import { ListRow } from "@/components/list-row";
 import { STAGE_APPEARANCES } from "./appearance";
 import { summarizeVerification } from "./checklist";
 

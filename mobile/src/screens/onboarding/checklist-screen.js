@@ -2,12 +2,12 @@ import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { AppText } from "@/components/app-text";
 import { Button } from "@/components/button";
 import { FieldMessage } from "@/components/field-message";
 import { MenuCard } from "@/components/menu-card";
 import { navigateHome } from "@/components/navigate-home";
 import { Screen } from "@/components/screen";
+import { SectionTitle } from "@/components/section-title";
 import { useAnnouncement } from "@/components/use-announcement";
 import { getItemPath, SECTIONS, summarizeVerification } from "@/components/verification/checklist";
 import { VerificationCard } from "@/components/verification/verification-card";
@@ -19,8 +19,7 @@ import { ChecklistRow } from "./checklist-row";
 /** @param {{ provider: import("@/api/schema").ProviderDetail }} props */
 export function ChecklistScreen({ provider }) {
   const { t } = useTranslation("onboarding");
-  const verification = summarizeVerification(provider);
-  const { items, nextItem, stage } = verification;
+  const { items, nextItem, stage } = summarizeVerification(provider);
   const hasMainAction = Boolean(nextItem) || provider.eligibleServices.length > 0;
   useAnnouncement(t(`stages.${stage}.title`));
 
@@ -30,12 +29,10 @@ export function ChecklistScreen({ provider }) {
       hasBackButton
       footer={hasMainAction && <MainAction nextItem={nextItem} />}
     >
-      <VerificationCard verification={verification} />
+      <VerificationCard provider={provider} />
       {Object.entries(SECTIONS).map(([section, types]) => (
         <View key={section} style={styles.section}>
-          <AppText accessibilityRole="header" variant="label" tone="muted">
-            {t(`sections.${section}`)}
-          </AppText>
+          <SectionTitle title={t(`sections.${section}`)} />
           <MenuCard>
             {items
               .filter((item) => types.includes(item.type))

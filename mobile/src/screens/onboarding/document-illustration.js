@@ -1,8 +1,8 @@
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import Svg, { Circle, Ellipse, G, Path, Rect } from "react-native-svg";
 
 import { Card } from "@/components/card";
-import { colors, tones } from "@/design/tokens";
+import { colors, spacing, tones } from "@/design/tokens";
 
 const { color, fill, border } = tones.accent;
 
@@ -37,19 +37,29 @@ const DRAWINGS = {
 export function DocumentIllustration({ shape }) {
   return (
     <Card aria-hidden style={styles.card}>
-      <Svg width="100%" height="100%" viewBox="0 0 240 160">
-        <G fill="none" stroke={color} strokeWidth={3} strokeLinecap="round" strokeLinejoin="round">
-          <Path
-            d="M12 32V16q0-12 12-12h16M200 4h16q12 0 12 12v16M228 128v16q0 12-12 12h-16M40 156H24q-12 0-12-12v-16"
-            stroke={colors.live}
-          />
-          {DRAWINGS[shape]}
-        </G>
-      </Svg>
+      <View style={styles.drawing}>
+        <Svg width="100%" height="100%" viewBox="0 0 240 160">
+          <G
+            fill="none"
+            stroke={color}
+            strokeWidth={3}
+            strokeLinecap="round"
+            strokeLinejoin="round"
+          >
+            <Path
+              d="M12 32V16q0-12 12-12h16M200 4h16q12 0 12 12v16M228 128v16q0 12-12 12h-16M40 156H24q-12 0-12-12v-16"
+              stroke={colors.live}
+            />
+            {DRAWINGS[shape]}
+          </G>
+        </Svg>
+      </View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { width: "100%", aspectRatio: 2 }
+  // It takes the height that the instructions leave, so that they fit a small screen.
+  card: { flexGrow: 1, flexBasis: 88, maxHeight: 240 },
+  drawing: { position: "absolute", inset: spacing.sm }
 });

@@ -8,6 +8,7 @@ import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/app-text";
 import { Chip } from "@/components/chip";
+import { Field } from "@/components/field";
 import { FormTextField } from "@/components/form-text-field";
 import { PhotoField } from "@/components/photo-field";
 import { Row } from "@/components/row";
@@ -69,10 +70,7 @@ function KindField({ control }) {
   const { field } = useController({ control, name: "kind" });
 
   return (
-    <View style={styles.kindField}>
-      <AppText variant="label" tone="muted">
-        {t("kind")}
-      </AppText>
+    <Field label={t("kind")}>
       <Row wrap gap={spacing.xs}>
         {Object.entries(KIND_ICONS).map(([kind, icon]) => (
           <Chip
@@ -85,12 +83,11 @@ function KindField({ control }) {
           />
         ))}
       </Row>
-    </View>
+    </Field>
   );
 }
 
 const styles = StyleSheet.create({
-  kindField: { gap: spacing.xs },
   textFields: { alignItems: "flex-start" },
   // Two cells fit in a row.
   cell: { flexGrow: 1, flexBasis: "40%" }

@@ -63,3 +63,15 @@ it("opens the checklist from the menu row, which shows the stage", async () => {
 
   expect(screen).toHavePathname("/onboarding");
 });
+
+it("tells a suspended provider the reason", async () => {
+  const provider = buildVerifiedProvider({
+    status: "suspended",
+    eligibleServices: [],
+    suspensionReason: "Unsafe driving."
+  });
+
+  await renderScreen(<VerificationNotice provider={provider} />);
+
+  expect(screen.getByText("Reason: Unsafe driving.")).toBeOnTheScreen();
+});

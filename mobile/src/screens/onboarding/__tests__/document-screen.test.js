@@ -4,6 +4,7 @@ import { launchImageLibraryAsync } from "expo-image-picker";
 import { router } from "expo-router";
 import { Linking } from "react-native";
 
+import { queryClient } from "@/api/query-client";
 import { createFakeCamera } from "@test/fake-adapters";
 import { fakeApi } from "@test/fake-api";
 import { pressButton } from "@test/interactions";
@@ -115,6 +116,21 @@ describe("the upload", () => {
 
     expect(await screen.findByText("Uploading… 40%")).toBeOnTheScreen();
     await act(async () => finishUpload({ status: 201, body: "{}" }));
+  });
+
+  it("is not submitted after the photo is discarded", async () => {
+    let finishUpload;
+    const uploadFile = () => new Promise((resolve) => (finishUpload = resolve));
+    await openDocument("id_front", { uploadFile });
+    await takePhoto();
+    await pressButton("Send for review");
+    await pressButton("Back");
+    await pressButton("Discard");
+
+    await act(async () => finishUpload({ status: 201, body: "{}" }));
+
+    await waitFor(() => expect(queryClient.isMutating()).toBe(0));
+    expect(fakeApi.getRequests(SUBMIT_ROUTE)).toEqual([]);
   });
 
   it("retries twice, then shows an error and keeps the photo", async () => {
