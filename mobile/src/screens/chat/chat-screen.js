@@ -15,6 +15,7 @@ import { QueryScreen } from "@/components/query-screen";
 import { Row } from "@/components/row";
 import { Screen } from "@/components/screen";
 import { colors, iconSizes, spacing } from "@/design/tokens";
+import { getFirstName } from "@/i18n/formats";
 import { enqueueWrite } from "@/outbox/outbox";
 
 import { Composer } from "./composer";
@@ -31,7 +32,7 @@ function Chat({ thread }) {
   const { bottom } = useSafeAreaInsets();
   const listRef = useRef(null);
   const { otherParty, isReadOnly } = thread;
-  const otherPartyName = otherParty.name?.split(" ")[0] ?? t("job:deletedUser");
+  const otherPartyName = getFirstName(otherParty);
 
   function sendMessage(content) {
     const sentAt = new Date(getServerTime()).toISOString();

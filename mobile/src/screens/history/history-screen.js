@@ -5,13 +5,13 @@ import { StyleSheet, View } from "react-native";
 
 import { useJobHistory, useOpenJobs } from "@/api/jobs";
 import { loadNextPage } from "@/api/paging";
-import { AppText } from "@/components/app-text";
 import { Button } from "@/components/button";
 import { EmptyState } from "@/components/empty-state";
 import { JobCard } from "@/components/job/job-card";
 import { PageStatus } from "@/components/page-status";
 import { QueryState } from "@/components/query-state";
 import { Screen } from "@/components/screen";
+import { SectionTitle } from "@/components/section-title";
 import { TabList } from "@/components/tab-list";
 import { spacing } from "@/design/tokens";
 import { useRoleStore } from "@/state/role-store";
@@ -62,14 +62,6 @@ function JobList({ openJobs, historyQuery }) {
       onEndReached={() => loadNextPage(historyQuery)}
       onRefresh={() => historyQuery.refetch({ throwOnError: true })}
     />
-  );
-}
-
-function SectionTitle({ title }) {
-  return (
-    <AppText accessibilityRole="header" variant="label" tone="muted">
-      {title}
-    </AppText>
   );
 }
 

@@ -11,6 +11,7 @@ import { QueryScreen } from "@/components/query-screen";
 import { RequestNotes } from "@/components/request-notes";
 import { RequestOverview } from "@/components/request-overview";
 import { BlockUserRow } from "@/components/trust/block-user-row";
+import { getFirstName } from "@/i18n/formats";
 import { useCurrentPosition } from "@/location/use-current-position";
 
 import { OfferActions } from "./offer-actions";
@@ -37,9 +38,7 @@ function OpenRequest({ request }) {
       hasBackButton
       offlineMessage={t("offline")}
       headerAction={
-        myOffer && (
-          <ChatButton floating threadId={myOffer.threadId} name={customer.name.split(" ")[0]} />
-        )
+        myOffer && <ChatButton floating threadId={myOffer.threadId} name={getFirstName(customer)} />
       }
       mapProps={{ pickup, stops, dropoff, ownPosition, fitPoints }}
       footer={
