@@ -8,12 +8,12 @@ import { ListSeparator } from "./list-separator";
 import { useAsyncAction } from "./use-async-action";
 
 /** A list of cards that fills a tab. A pull shows progress until `onRefresh` has settled. */
-export function TabList({ onRefresh, ...listProps }) {
+export function TabList({ ListComponent = FlashList, onRefresh, ...listProps }) {
   const tabBarInset = useTabBarInset();
   const refresh = useAsyncAction(onRefresh);
 
   return (
-    <FlashList
+    <ListComponent
       keyExtractor={(item) => item.id}
       ItemSeparatorComponent={ListSeparator}
       refreshing={refresh.isPending}
