@@ -11,6 +11,7 @@ import { useMessageDraftStore } from "@/state/message-draft-store";
 import { useRequestDraftStore } from "@/state/request-draft-store";
 import { useRideProgressStore } from "@/state/ride-progress-store";
 import { useRoleStore } from "@/state/role-store";
+import { useSeenEventsStore } from "@/state/seen-events-store";
 
 const STORES = [
   serverClockStore,
@@ -22,14 +23,13 @@ const STORES = [
   useOutboxStore,
   useRequestDraftStore,
   useRideProgressStore,
-  useRoleStore
+  useRoleStore,
+  useSeenEventsStore
 ];
 
 /** Discards what a killed process would lose: the rendered tree and all state in memory. */
 export async function terminateApp() {
   await cleanupAsync();
   queryClient.clear();
-  // Detaches the store from the user's key, so that the reset leaves the stored role intact.
-  useRoleStore.persist.setOptions({ name: "role" });
   for (const store of STORES) store.setState(store.getInitialState(), true);
 }

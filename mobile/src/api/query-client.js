@@ -1,7 +1,7 @@
 import { matchQuery, onlineManager, QueryClient } from "@tanstack/react-query";
 
 import { queryKeys } from "@/api/query-keys";
-import { subscribeToSignOut } from "@/state/auth-store";
+import { isSignedIn, subscribeToSignOut } from "@/state/auth-store";
 
 const MAX_RETRY_COUNT = 2;
 const STALE_TIME_MS = 30_000;
@@ -44,10 +44,10 @@ subscribeToSignOut(() => {
   queryClient.getMutationCache().clear();
 });
 
-/** Refetches every query whose key starts with one of `queryKeys`. */
-export async function refreshQueries(...queryKeys) {
+/** Refetches every query whose key starts with one of `keyPrefixes`. */
+export async function refreshQueries(...keyPrefixes) {
   await Promise.all(
-    queryKeys.map(async (queryKey) => {
+    keyPrefixes.map(async (queryKey) => {
       // Invalidation alone reuses an initial fetch in flight, which may predate the change.
       await queryClient.cancelQueries({ queryKey });
       await queryClient.invalidateQueries({ queryKey });
@@ -59,6 +59,8 @@ export async function refreshQueries(...queryKeys) {
 export async function replaceQueryData(queryKey, data) {
   const wasFetching = queryClient.isFetching({ queryKey, exact: true }) > 0;
   await queryClient.cancelQueries({ queryKey, exact: true });
+  // A response that arrives after sign-out must not reach the next user.
+  if (!isSignedIn()) return;
   queryClient.setQueryData(queryKey, data);
   // The cancelled fetch may have been triggered by an event that is newer than `data`.
   if (wasFetching) queryClient.invalidateQueries({ queryKey, exact: true });

@@ -1,8 +1,6 @@
-import { create } from "zustand";
 import { useShallow } from "zustand/react/shallow";
 
-import { subscribeToSessionStart, subscribeToSignOut } from "@/state/auth-store";
-import { readStoredValue, writeStoredValue } from "@/state/json-storage";
+import { createUserStore } from "@/state/user-store";
 
 /**
  * @typedef {object} OutboxEntry
@@ -15,15 +13,13 @@ import { readStoredValue, writeStoredValue } from "@/state/json-storage";
  * @property {{ code: string, details?: object } | null} error Set by a permanent failure.
  */
 
-/** The signed-in user's unsent writes, oldest first. */
-export const useOutboxStore = create(() => ({
-  userId: null,
+const { useStore, saveState } = createUserStore("outbox", {
   /** @type {OutboxEntry[]} */
   entries: []
-}));
+});
 
-subscribeToSessionStart(restoreOutbox);
-subscribeToSignOut(clearOutbox);
+/** The signed-in user's unsent writes, oldest first. */
+export const useOutboxStore = useStore;
 
 /** @param {(entry: OutboxEntry) => boolean} predicate */
 export function useOutboxEntries(predicate) {
@@ -49,27 +45,6 @@ export function removeEntry(id) {
   return writeEntries((entries) => entries.filter((entry) => entry.id !== id));
 }
 
-/** Applies `update` in memory at once. It never rejects, so that a full disk stops no sending. */
-async function writeEntries(update) {
-  const { userId, entries } = useOutboxStore.getState();
-  // A response can arrive after sign-out.
-  if (!userId) return;
-
-  const newEntries = update(entries);
-  useOutboxStore.setState({ entries: newEntries });
-  await writeStoredValue(getStorageKey(userId), newEntries);
-}
-
-async function restoreOutbox(userId) {
-  const entries = (await readStoredValue(getStorageKey(userId))) ?? [];
-  if (useOutboxStore.getState().userId !== userId) useOutboxStore.setState({ userId, entries });
-}
-
-function clearOutbox(userId) {
-  useOutboxStore.setState(useOutboxStore.getInitialState());
-  writeStoredValue(getStorageKey(userId), null);
-}
-
-function getStorageKey(userId) {
-  return `outbox:${userId}`;
+function writeEntries(update) {
+  return saveState({ entries: update(useOutboxStore.getState().entries) });
 }

@@ -1,8 +1,5 @@
 import { create } from "zustand";
 
-import { clearJobPins, restoreJobPins } from "@/state/job-pin-store";
-import { clearRequestDraft } from "@/state/request-draft-store";
-import { clearRole, restoreRole } from "@/state/role-store";
 import { isSecureValueMissing, readSecureValue, writeSecureValue } from "@/state/secure-storage";
 
 export const SESSION_KEY = "session";
@@ -47,8 +44,7 @@ export async function signIn(session) {
 /** Ends the session on this device and removes everything that it stored. */
 export async function signOut() {
   useAuthStore.setState({ status: "signedOut", token: null, userId: null });
-  clearRequestDraft();
-  await Promise.all([writeSecureValue(SESSION_KEY, null), clearJobPins(), clearRole()]);
+  await writeSecureValue(SESSION_KEY, null);
 }
 
 /** Signs out, unless `token` belongs to a session that has already been replaced. */
@@ -57,26 +53,24 @@ export async function handleRejectedToken(token) {
 }
 
 /**
- * Lets a module in a higher layer load a user's stored data. The status becomes "signedIn" only
- * after the promise of `listener(userId)` settles.
+ * Lets a module load a user's stored data. The status becomes "signedIn" only after the promise of
+ * `listener(userId)` settles.
  */
 export function subscribeToSessionStart(listener) {
   sessionStartListeners.add(listener);
+  // Expo Router loads the modules of a screen when it first opens.
+  if (isSignedIn()) listener(useAuthStore.getState().userId);
 }
 
-/** Lets a module in a higher layer clear its own cache on sign-out. */
+/** Lets a module clear its own data on sign-out. */
 export function subscribeToSignOut(listener) {
-  return useAuthStore.subscribe((state, previousState) => {
+  useAuthStore.subscribe((state, previousState) => {
     if (previousState.token && state.status === "signedOut") listener(previousState.userId);
   });
 }
 
 async function activateSession({ token, userId }) {
   // Unreadable stored data must not keep the user on the launch screen.
-  await Promise.allSettled([
-    restoreRole(userId),
-    restoreJobPins(),
-    ...Array.from(sessionStartListeners, (listener) => listener(userId))
-  ]);
+  await Promise.allSettled(Array.from(sessionStartListeners, (listener) => listener(userId)));
   useAuthStore.setState({ status: "signedIn", token, userId });
 }

@@ -1,5 +1,6 @@
 import { create } from "zustand";
 
+import { isSignedIn, subscribeToSessionStart, subscribeToSignOut } from "@/state/auth-store";
 import { readSecureValue, writeSecureValue } from "@/state/secure-storage";
 
 const JOB_PINS_KEY = "jobPins";
@@ -9,8 +10,13 @@ const MAX_PIN_COUNT = 20;
 /** The customer's PINs, newest first. The server returns each PIN once and stores only its hash. */
 export const useJobPinStore = create(() => ({ entries: [] }));
 
+subscribeToSessionStart(restoreJobPins);
+subscribeToSignOut(clearJobPins);
+
 /** @param {{ jobId: string, pin: string, pinVersion: number }} entry */
 export async function saveJobPin(entry) {
+  // A response can arrive after sign-out.
+  if (!isSignedIn()) return;
   const otherEntries = useJobPinStore
     .getState()
     .entries.filter(({ jobId }) => jobId !== entry.jobId);
@@ -27,11 +33,11 @@ export function useJobPin(job) {
   );
 }
 
-export async function restoreJobPins() {
+async function restoreJobPins() {
   useJobPinStore.setState({ entries: (await readSecureValue(JOB_PINS_KEY)) ?? [] });
 }
 
-export async function clearJobPins() {
+async function clearJobPins() {
   useJobPinStore.setState({ entries: [] });
   await writeSecureValue(JOB_PINS_KEY, null);
 }

@@ -1,6 +1,8 @@
 import { randomUUID } from "expo-crypto";
 import { create } from "zustand";
 
+import { subscribeToSignOut } from "@/state/auth-store";
+
 const EMPTY_DRAFT = {
   id: null,
   service: "ride",
@@ -18,6 +20,8 @@ const EMPTY_DRAFT = {
 
 /** The request being composed. Its `id` is the idempotency key of `POST /requests`. */
 export const useRequestDraftStore = create(() => EMPTY_DRAFT);
+
+subscribeToSignOut(clearRequestDraft);
 
 /** Replaces the draft with a new one that holds `fields`. */
 export function startRequestDraft(fields = {}) {

@@ -1,13 +1,15 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 
+import { cacheJob } from "@/api/jobs";
 import { queryClient } from "@/api/query-client";
 import { queryKeys } from "@/api/query-keys";
 import { restoreAuth, signIn, signOut, useAuthStore } from "@/state/auth-store";
 import { saveJobPin } from "@/state/job-pin-store";
 import { startRequestDraft, useRequestDraftStore } from "@/state/request-draft-store";
+import { setPassedStopCount } from "@/state/ride-progress-store";
 import { setRole, useRoleStore } from "@/state/role-store";
 import { configureSecureStorage } from "@/state/secure-storage";
-import { buildUser, ELLAURI_350 } from "@test/factories";
+import { buildJob, buildUser, ELLAURI_350 } from "@test/factories";
 import { createFakeSecureStore } from "@test/fake-adapters";
 import { terminateApp } from "@test/terminate-app";
 
@@ -60,6 +62,7 @@ describe("signOut", () => {
 
   it("leaves nothing in AsyncStorage", async () => {
     setRole("provider");
+    setPassedStopCount("job-1", 1);
 
     await signOut();
 
@@ -80,5 +83,22 @@ describe("signOut", () => {
     await signOut();
 
     expect(useRequestDraftStore.getState().dropoff).toBeNull();
+  });
+});
+
+describe("a job that arrives after sign-out", () => {
+  const job = buildJob({ pin: "4821" });
+
+  beforeEach(async () => {
+    await signOut();
+    await cacheJob(job);
+  });
+
+  it("is not cached", () => {
+    expect(queryClient.getQueryData(queryKeys.job(job.id))).toBeUndefined();
+  });
+
+  it("leaves no PIN in the secure store", () => {
+    expect(secureStore.items.size).toBe(0);
   });
 });
