@@ -24,7 +24,22 @@ const PERSIST_OPTIONS = {
   }
 };
 
+const PERSISTED_KEY_PREFIXES = [
+  queryKeys.config,
+  queryKeys.me,
+  queryKeys.openJobs,
+  queryKeys.unreadCounts,
+  queryKeys.jobs,
+  queryKeys.threads,
+  queryKeys.messageLists
+];
+
 let persister = null;
+
+// A process restores its cache once, and can run the location task for hours before a screen opens.
+for (const queryKey of PERSISTED_KEY_PREFIXES) {
+  queryClient.setQueryDefaults(queryKey, { gcTime: Infinity });
+}
 
 subscribeToSessionStart(restoreCache);
 subscribeToSignOut(clearCache);

@@ -19,11 +19,13 @@ export const queryKeys = {
   openJobs: ["live", "jobs", "open"],
   jobHistory: (role) => ["live", "jobs", "history", role],
   earnings: ["live", "jobs", "earnings"],
+  jobs: ["live", "job"],
   job: (jobId) => ["live", "job", jobId],
   provider: ["live", "provider"],
   nearbyRequests: ["live", "nearbyRequests"],
   threads: ["live", "thread"],
   thread: (threadId) => ["live", "thread", threadId],
+  messageLists: ["live", "messages"],
   messages: (threadId) => ["live", "messages", threadId],
   unreadCounts: ["live", "unreadCounts"],
 

@@ -43,6 +43,18 @@ it("restores an open job, marked for a refetch", async () => {
   expect(queryClient.getQueryState(JOB_KEY)).toMatchObject({ data: JOB, isInvalidated: true });
 });
 
+it("keeps a restored job that no screen observes", async () => {
+  // The test setup turns garbage collection off.
+  const defaultOptions = queryClient.getDefaultOptions();
+  queryClient.setDefaultOptions({ queries: { gcTime: 1000 } });
+  await restartApp();
+  queryClient.setDefaultOptions(defaultOptions);
+
+  await jest.runAllTimersAsync();
+
+  expect(queryClient.getQueryData(JOB_KEY)).toEqual(JOB);
+});
+
 it("keeps a job whose last refetch failed", async () => {
   const queryFn = () => Promise.reject(new Error("Offline"));
   await queryClient.prefetchQuery({ queryKey: JOB_KEY, queryFn, staleTime: 0 });
