@@ -1,4 +1,5 @@
 import { useMutation } from "@tanstack/react-query";
+import { useEffect, useRef } from "react";
 
 import { api } from "@/api/client";
 import { useUploadFile } from "@/api/files";
@@ -11,6 +12,14 @@ import { queryKeys } from "@/api/query-keys";
  */
 export function useSubmitDocument(type) {
   const upload = useUploadFile();
+  const isMounted = useRef(false);
+
+  useEffect(() => {
+    isMounted.current = true;
+    return () => {
+      isMounted.current = false;
+    };
+  }, []);
 
   async function submitDocument({ photoUri, expiresAt }) {
     // A submission that failed after its upload reuses the stored file.
@@ -18,6 +27,8 @@ export function useSubmitDocument(type) {
     const { url } = isUploaded
       ? upload.data
       : await upload.mutateAsync({ uri: photoUri, purpose: "document" });
+    // The user discarded the photo during its upload. The server deletes unattached files.
+    if (!isMounted.current) return null;
     return api.post("/provider/documents", { type, fileUrl: url, expiresAt });
   }
 
