@@ -21,6 +21,11 @@ export class ApiError extends Error {
   get isTransient() {
     return this.status === null || this.status >= 500;
   }
+
+  /** Whether a queued call should stay queued. */
+  get canRetryLater() {
+    return this.isTransient || this.code === "rate_limited";
+  }
 }
 
 /** Converts a non-2xx response. A proxy's error page has no `error` object. */

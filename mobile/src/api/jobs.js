@@ -56,11 +56,12 @@ export function useActiveProviderJob() {
   return useOpenJobs("provider").data?.find((job) => job.isActive);
 }
 
+export function buildJobQueryOptions(jobId) {
+  return { queryKey: queryKeys.job(jobId), queryFn: ({ signal }) => fetchJob(jobId, { signal }) };
+}
+
 export function useJob(jobId) {
-  return useQuery({
-    queryKey: queryKeys.job(jobId),
-    queryFn: ({ signal }) => fetchJob(jobId, { signal })
-  });
+  return useQuery(buildJobQueryOptions(jobId));
 }
 
 /**

@@ -1,12 +1,11 @@
 import { useMutation, useQuery } from "@tanstack/react-query";
-import { randomUUID } from "expo-crypto";
-import { useRef } from "react";
 
 import { api } from "@/api/client";
 import { cacheJob } from "@/api/jobs";
 import { refreshQueries } from "@/api/query-client";
 import { queryKeys } from "@/api/query-keys";
 import { getRequestPath } from "@/api/requests";
+import { useIdempotentBody } from "@/api/use-idempotent-body";
 
 /** @returns {Promise<import("./schema").OfferDetail[]>} */
 export async function fetchOffers(requestId, { signal } = {}) {
@@ -51,18 +50,11 @@ export function useRejectOffer(requestId) {
  * another price the server refuses it while the first offer is pending.
  */
 export function useCreateOffer(requestId) {
-  const unconfirmedOffer = useRef(null);
+  const { buildBody, resetId } = useIdempotentBody();
   return useMutation({
     /** @returns {Promise<import("./schema").OfferDetail>} */
-    mutationFn: (price) => {
-      if (unconfirmedOffer.current?.price !== price) {
-        unconfirmedOffer.current = { id: randomUUID(), price };
-      }
-      return api.post(`${getRequestPath(requestId)}/offers`, unconfirmedOffer.current);
-    },
-    onSuccess: () => {
-      unconfirmedOffer.current = null;
-    },
+    mutationFn: (price) => api.post(`${getRequestPath(requestId)}/offers`, buildBody({ price })),
+    onSuccess: resetId,
     onSettled: (_offer, error) => refreshAfterResponse(requestId, error)
   });
 }

@@ -98,3 +98,8 @@ export function formatWeight(weightKg) {
 export function formatRating(ratingAvg) {
   return formatNumber(ratingAvg, 1);
 }
+
+/** A deleted account has no `name`. */
+export function getFirstName(person) {
+  return person.name?.split(" ")[0] ?? i18n.t("job:deletedUser");
+}

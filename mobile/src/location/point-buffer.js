@@ -45,7 +45,7 @@ export async function flushPointBuffer() {
     receipt = await postTrackPoints(bufferedPoints);
   } catch (error) {
     // A batch that is refused for any other reason is dropped, or it would block all later points.
-    if (error.isTransient || error.code === "rate_limited") return null;
+    if (error.canRetryLater) return null;
   }
   await updatePoints((points) => points.filter((point) => !sentPoints.has(point)));
   return receipt;

@@ -1,9 +1,8 @@
 import { useQueries } from "@tanstack/react-query";
 
 import { useMe } from "@/api/account";
-import { fetchJob, useActiveProviderJob, useOpenJobs } from "@/api/jobs";
+import { buildJobQueryOptions, useActiveProviderJob, useOpenJobs } from "@/api/jobs";
 import { useProvider } from "@/api/provider";
-import { queryKeys } from "@/api/query-keys";
 import { useOutboxEntries } from "@/outbox/outbox-store";
 
 /**
@@ -34,12 +33,8 @@ function useIsSharingAsCustomer() {
   const { data: openJobs } = useOpenJobs("customer");
   const activeJobIds = (openJobs ?? []).filter((job) => job.isActive).map((job) => job.id);
   const queuedShares = useOutboxEntries(isQueuedShare);
-  const activeJobs = useQueries({
-    queries: activeJobIds.map((jobId) => ({
-      queryKey: queryKeys.job(jobId),
-      queryFn: (context) => fetchJob(jobId, context)
-    }))
-  }).map((query) => query.data);
+  const jobQueries = useQueries({ queries: activeJobIds.map(buildJobQueryOptions) });
+  const activeJobs = jobQueries.map((query) => query.data);
 
   // A share opens WhatsApp before the server answers, and Android starts updates only in the
   // foreground. They therefore start as soon as the share is queued.

@@ -3,11 +3,11 @@ import { fetchOffers } from "@/api/offers";
 import { getServerTime } from "@/api/server-clock";
 import { fetchLatestMessages, fetchThread } from "@/api/threads";
 import { i18n } from "@/i18n";
-import { formatDuration, formatTime } from "@/i18n/formats";
+import { formatDuration, formatTime, getFirstName } from "@/i18n/formats";
 import { isAppInBackground } from "@/state/app-state";
 import { useAuthStore } from "@/state/auth-store";
 
-import { formatRegionPrice, getFirstName, translateNotification } from "./notification-text";
+import { formatRegionPrice, translateNotification } from "./notification-text";
 import { isPathVisible, showNotification } from "./notifications";
 
 const NOTIFIED_JOB_STATUSES = ["assigned", "arrived", "cancelled"];

@@ -18,7 +18,3 @@ export async function formatRegionPrice(amount) {
   const config = queryClient.getQueryData(queryKeys.config) ?? (await api.get("/config"));
   return formatPrice(amount, config);
 }
-
-export function getFirstName(person) {
-  return person.name?.split(" ")[0] ?? i18n.t("job:deletedUser");
-}

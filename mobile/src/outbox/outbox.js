@@ -71,7 +71,7 @@ async function flushQueue(queueKey) {
       await sendEntry(entry);
       await removeEntryAndPhoto(entry.id);
     } catch (error) {
-      if (error.isTransient || error.code === "rate_limited") {
+      if (error.canRetryLater) {
         await updateEntry(entry.id, { failureCount: entry.failureCount + 1 });
         break;
       }
