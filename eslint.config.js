@@ -44,6 +44,7 @@ module.exports = defineConfig([
   globalIgnores(["**/dist", "**/.expo", "**/*.d.ts", "server/.venv", "mobile/{android,ios}"]),
   expoConfig,
   prettierConfig,
+  { rules: { "import/named": "error" } },
   {
     files: ["mobile/**"],
     settings: { "import/resolver": { typescript: { project: "mobile/jsconfig.json" } } }
