@@ -1,5 +1,6 @@
 const path = require("node:path");
 
+const SCRIPT_PATTERN = "\\.[jt]sx?$";
 const UNTRANSPILED_PACKAGES = [
   "@?react-native",
   "@?expo",
@@ -9,9 +10,12 @@ const UNTRANSPILED_PACKAGES = [
   "sonner-native"
 ];
 
-/** Returns one Jest project per phone platform. */
-function createProjects({ testMatch, setupFile }) {
-  return ["ios", "android"].map((platform) => ({
+/** @param {"ios" | "android"} platform */
+function createProject(platform, { testMatch, setupFile }) {
+  const [, babelOptions] = require(`jest-expo/${platform}/jest-preset`).transform[SCRIPT_PATTERN];
+  return {
+    // Projects with the same id share a transform cache.
+    id: `trato-${platform}`,
     displayName: platform,
     preset: `jest-expo/${platform}`,
     rootDir: path.dirname(__dirname),
@@ -22,6 +26,7 @@ function createProjects({ testMatch, setupFile }) {
     // to real timers, stalls Node's immediate queue.
     fakeTimers: { doNotFake: ["setImmediate", "clearImmediate", "nextTick", "queueMicrotask"] },
     setupFilesAfterEnv: ["<rootDir>/test/native-mocks.js", "<rootDir>/test/setup.js", setupFile],
+    transform: { [SCRIPT_PATTERN]: ["<rootDir>/test/babel-transformer.js", babelOptions] },
     transformIgnorePatterns: [
       `/node_modules/(?!${UNTRANSPILED_PACKAGES.join("|")})`,
       "/node_modules/(react-native-reanimated/plugin|@react-native/babel-preset)/"
@@ -37,7 +42,7 @@ function createProjects({ testMatch, setupFile }) {
       "^axios$": require.resolve("axios"),
       "^ws$": require.resolve("ws")
     }
-  }));
+  };
 }
 
-module.exports = { createProjects };
+module.exports = { createProject };

@@ -1,13 +1,15 @@
-const { createProjects } = require("../jest-projects");
+const { createProject } = require("../jest-projects");
 
 module.exports = {
-  projects: createProjects({
-    testMatch: ["<rootDir>/test/acceptance/*.test.js"],
-    setupFile: "<rootDir>/test/acceptance/setup.js"
-  }),
+  projects: ["ios", "android"].map((platform) =>
+    createProject(platform, {
+      testMatch: ["<rootDir>/test/acceptance/*.test.js"],
+      setupFile: "<rootDir>/test/acceptance/setup.js"
+    })
+  ),
   globalSetup: "./start-server.js",
   globalTeardown: "./stop-server.js",
-  // Jest kills a worker that has not exited in 500 ms, and freeing these tests' heap takes longer.
+  // The tests share one server.
   maxWorkers: 1,
   testTimeout: 120_000
 };
