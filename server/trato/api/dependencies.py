@@ -43,6 +43,7 @@ CurrentRegion = Annotated[Region, Depends(get_region)]
 
 
 async def open_session(request: Request) -> AsyncIterator[AsyncSession]:
+    """Provide the request's session. A GET has no transaction, so it must not write."""
     context = await get_context(request)
     manager = context.transactions
     session_scope = (
