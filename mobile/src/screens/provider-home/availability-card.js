@@ -5,12 +5,11 @@ import { StyleSheet, Switch, View } from "react-native";
 import { ApiError } from "@/api/api-error";
 import { Banner } from "@/components/banner";
 import { Card } from "@/components/card";
+import { ErrorBanner } from "@/components/error-banner";
+import { ProviderPermissionBanner } from "@/components/job/provider-permission-banner";
 import { ListRow } from "@/components/list-row";
-import { LocationPermissionBanner } from "@/components/location-permission-banner";
-import { NotificationPermissionBanner } from "@/components/notification-permission-banner";
-import { VerificationNotice } from "@/components/verification/verification-notice";
 import { colors, spacing } from "@/design/tokens";
-import { getErrorMessage } from "@/i18n/error-messages";
+import { useLocationPermission } from "@/location/use-location-permission";
 
 import { useSetOnline } from "./use-set-online";
 
@@ -53,18 +52,24 @@ export function AvailabilityCard({ provider }) {
           }
         />
       </Card>
-      {isEligible && <LocationPermissionBanner message={t("locationNeeded")} />}
-      {provider.online && <NotificationPermissionBanner role="provider" />}
-      {provider.positionTimedOut && !isOnline && <Banner message={t("positionTimedOut")} />}
-      {error && (
-        <Banner
-          tone="error"
-          message={error instanceof ApiError ? getErrorMessage(error) : t("positionUnavailable")}
-        />
-      )}
-      <VerificationNotice provider={provider} />
+      {isEligible && <AvailabilityBanner provider={provider} error={error} />}
     </>
   );
+}
+
+/** The most urgent obstacle to receiving requests. `error` is that of the last toggle. */
+function AvailabilityBanner({ provider, error }) {
+  const { t } = useTranslation("providerHome", { keyPrefix: "availability" });
+  const hasLocationPermission = useLocationPermission().status === "granted";
+
+  if (error && !(error instanceof ApiError)) {
+    return <Banner tone="error" message={t("positionUnavailable")} />;
+  }
+  if (error && !error.isTransient) return <ErrorBanner error={error} />;
+  if (provider.online || !hasLocationPermission) {
+    return <ProviderPermissionBanner locationMessage={t("locationNeeded")} />;
+  }
+  return provider.positionTimedOut ? <Banner message={t("positionTimedOut")} /> : null;
 }
 
 function getHintKey(provider) {

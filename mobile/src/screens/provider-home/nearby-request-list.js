@@ -2,9 +2,8 @@ import { router } from "expo-router";
 import Moon from "lucide-react-native/icons/moon";
 import Navigation from "lucide-react-native/icons/navigation";
 import Radar from "lucide-react-native/icons/radar";
-import ShieldCheck from "lucide-react-native/icons/shield-check";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { FlatList, StyleSheet, View } from "react-native";
 
 import { useActiveProviderJob } from "@/api/jobs";
 import { useNearbyRequests } from "@/api/provider";
@@ -12,10 +11,12 @@ import { Button } from "@/components/button";
 import { EmptyState } from "@/components/empty-state";
 import { QueryState } from "@/components/query-state";
 import { TabList } from "@/components/tab-list";
+import { VerificationNotice } from "@/components/verification/verification-notice";
 import { spacing } from "@/design/tokens";
 import { useMarkRequestsSeen } from "@/notifications/request-notifications";
 
 import { AvailabilityCard } from "./availability-card";
+import { CustomerJobBanner } from "./customer-job-banner";
 import { NearbyRequestCard } from "./nearby-request-card";
 import { ServiceChips } from "./service-chips";
 import { UpcomingJobs } from "./upcoming-jobs";
@@ -24,17 +25,23 @@ import { UpcomingJobs } from "./upcoming-jobs";
 export function NearbyRequestList({ provider }) {
   const activeJob = useActiveProviderJob();
   const isAvailable = provider.online && !activeJob;
+  // The first services are chosen in onboarding.
+  const canChooseServices = provider.services.length > 0 && provider.status !== "suspended";
   const requestsQuery = useNearbyRequests({ enabled: isAvailable });
   useMarkRequestsSeen(requestsQuery.data);
 
   return (
     <TabList
+      // FlashList can throw when its data shrinks, which happens whenever a request closes.
+      ListComponent={FlatList}
       data={isAvailable ? requestsQuery.data : []}
       renderItem={({ item }) => <NearbyRequestCard request={item} />}
       ListHeaderComponent={
         <View style={styles.header}>
+          <CustomerJobBanner />
           <AvailabilityCard provider={provider} />
-          <ServiceChips provider={provider} />
+          <VerificationNotice provider={provider} />
+          {canChooseServices && <ServiceChips provider={provider} />}
           <UpcomingJobs />
         </View>
       }
@@ -54,13 +61,15 @@ function EmptyList({ provider, activeJob, requestsQuery }) {
   if (activeJob) {
     return (
       <EmptyState icon={Navigation} tone="live" {...getText("activeJob")}>
-        <Button label={t("activeJob.open")} onPress={() => router.push(`/jobs/${activeJob.id}`)} />
+        <Button
+          label={t("activeJob.open")}
+          onPress={() => router.navigate(`/jobs/${activeJob.id}`)}
+        />
       </EmptyState>
     );
   }
-  if (provider.eligibleServices.length === 0) {
-    return <EmptyState icon={ShieldCheck} {...getText("ineligible")} />;
-  }
+  // VerificationNotice explains this case.
+  if (provider.eligibleServices.length === 0) return null;
   if (!provider.online) return <EmptyState icon={Moon} {...getText("offline")} />;
   return (
     <QueryState query={requestsQuery}>

@@ -1,20 +1,21 @@
 import Radar from "lucide-react-native/icons/radar";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 
 import { useUpdateProvider } from "@/api/provider";
 import { Chip } from "@/components/chip";
 import { ErrorBanner } from "@/components/error-banner";
 import { Row } from "@/components/row";
 import { Sheet } from "@/components/sheet";
-import { spacing } from "@/design/tokens";
+import { LIMITED_FONT_SCALE, spacing } from "@/design/tokens";
 
 const RADIUS_OPTIONS_KM = [1, 2, 3, 5, 10, 15, 20, 30, 50];
 
 export function RadiusButton({ provider }) {
   const { t } = useTranslation("providerHome", { keyPrefix: "radius" });
   const updateProvider = useUpdateProvider();
+  const isTextLarge = useWindowDimensions().fontScale > LIMITED_FONT_SCALE;
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const closeSheet = () => setIsSheetVisible(false);
   const settings = updateProvider.isPending ? updateProvider.variables : provider;
@@ -26,7 +27,7 @@ export function RadiusButton({ provider }) {
   return (
     <>
       <Chip
-        icon={Radar}
+        icon={isTextLarge ? undefined : Radar}
         label={t("value", { radiusKm: provider.radiusKm })}
         accessibilityLabel={t("label", { radiusKm: provider.radiusKm })}
         onPress={() => setIsSheetVisible(true)}
@@ -51,5 +52,5 @@ export function RadiusButton({ provider }) {
 }
 
 const styles = StyleSheet.create({
-  option: { flexGrow: 1, flexBasis: "30%" }
+  option: { flexGrow: 1, minWidth: "30%" }
 });

@@ -35,6 +35,7 @@ export function ServiceChips({ provider }) {
           label={t(`services.${service}`)}
           selected={services.includes(service)}
           onPress={() => toggleService(service)}
+          style={styles.chip}
         />
       ))}
     </ScrollView>
@@ -43,5 +44,6 @@ export function ServiceChips({ provider }) {
 
 const styles = StyleSheet.create({
   scrollView: { marginHorizontal: -spacing.md },
-  content: { gap: spacing.xs, paddingHorizontal: spacing.md }
+  content: { flexGrow: 1, gap: spacing.xs, paddingHorizontal: spacing.md },
+  chip: { flexGrow: 1, paddingHorizontal: spacing.sm }
 });

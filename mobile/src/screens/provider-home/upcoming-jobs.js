@@ -49,6 +49,7 @@ function UpcomingJobRow({ job }) {
       icon={CalendarClock}
       title={formatDateTime(job.request.scheduledAt)}
       subtitle={t("pickup", { address: job.request.pickup.label })}
+      subtitleLineCount={2}
       trailing={<AppText variant="heading">{formatPrice(job.agreedPrice)}</AppText>}
       onPress={() => router.navigate(`/jobs/${job.id}`)}
     />

@@ -80,6 +80,24 @@ describe("the online toggle", () => {
     expect(await screen.findByText(/can't find your location/)).toBeOnTheScreen();
   });
 
+  it("reports a connection failure", async () => {
+    await renderProviderHome({ online: false });
+    fakeApi.disconnect(AVAILABILITY_ROUTE);
+
+    await pressElement("switch", "Online");
+
+    expect(await screen.findByText(/can't reach Trato. Check your/)).toBeOnTheScreen();
+  });
+
+  it("shows why the server refused", async () => {
+    await renderProviderHome({ online: false });
+    fakeApi.fail(AVAILABILITY_ROUTE, 403, "verification_required");
+
+    await pressElement("switch", "Online");
+
+    expect(await screen.findByText("Complete verification first.")).toBeOnTheScreen();
+  });
+
   it("says that the server set the provider offline", async () => {
     await renderProviderHome({ online: false, positionTimedOut: true });
 
@@ -156,7 +174,7 @@ describe("the nearby requests", () => {
     expect(await screen.findByText("You offered $300")).toBeOnTheScreen();
   });
 
-  it("gives way to the active job", async () => {
+  it("are replaced by a link to the active job", async () => {
     fakeApi.on("GET /jobs", buildPage([buildJob({ id: "j1", role: "provider" })]));
     await renderProviderHome({ requests: [buildRequest()] });
 
@@ -164,4 +182,13 @@ describe("the nearby requests", () => {
 
     expect(screen).toHavePathname("/jobs/j1");
   });
+});
+
+it("leads back to the user's active job as a customer", async () => {
+  fakeApi.on("GET /jobs", buildPage([buildJob({ id: "j1", role: "customer" })]));
+  await renderProviderHome();
+
+  await pressButton("Follow");
+
+  expect(screen).toHavePathname("/jobs/j1");
 });
