@@ -6,12 +6,8 @@ import { cacheTrackPoint } from "@/api/track-points";
 // Stored events carry ids, so their handlers refetch. Transient events carry the data itself.
 const EVENT_HANDLERS = {
   "offer.new": ({ requestId }) => refreshRequestQueries(requestId),
-  "offer.update": ({ requestId }) => refreshRequestQueries(requestId),
-  "request.update": ({ requestId }) => {
-    refreshRequestQueries(requestId);
-    // A closed request makes its other threads read-only.
-    refreshQueries(queryKeys.threads);
-  },
+  "offer.update": refreshNegotiation,
+  "request.update": refreshNegotiation,
   "job.status": ({ jobId }) =>
     refreshQueries(queryKeys.job(jobId), queryKeys.jobLists, queryKeys.nearbyRequests),
   "chat.message": ({ threadId }) =>
@@ -26,6 +22,12 @@ const EVENT_HANDLERS = {
 /** Updates the query cache for one event. Types from a newer server are ignored. */
 export function applyEvent({ type, data }) {
   EVENT_HANDLERS[type]?.(data);
+}
+
+function refreshNegotiation({ requestId }) {
+  refreshRequestQueries(requestId);
+  // The thread of an offer becomes read-only when the offer or its request closes.
+  refreshQueries(queryKeys.threads);
 }
 
 /** @param {import("@/api/schema").RequestDetail} request */
