@@ -7,7 +7,7 @@ import { enterText, pressButton } from "@test/interactions";
 import { terminateApp } from "@test/terminate-app";
 import { restartApp, waitUntilPersisted } from "@test/restart";
 
-import { appNetwork } from "./app-network";
+import { appNetwork, restoreNetwork } from "./app-network";
 import { reconnectSocket } from "./node-web-socket";
 import {
   createCustomer,
@@ -124,7 +124,7 @@ describe("after the app is killed during a job and reopened offline", () => {
   it("delivers the queued message when the connection returns", async () => {
     const { provider, offer } = await reopenJobOffline();
 
-    appNetwork.state = "online";
+    await restoreNetwork();
 
     await waitFor(async () =>
       expect(await listMessageTexts(provider, offer)).toEqual(["White car", "Blue door"])

@@ -5,7 +5,7 @@ import { pressButton } from "@test/interactions";
 import { getWhatsAppDraft } from "@test/opened-links";
 import { restartApp, waitUntilPersisted } from "@test/restart";
 
-import { appNetwork } from "./app-network";
+import { appNetwork, restoreNetwork } from "./app-network";
 import { createClient, createJob, openApp } from "./scenario";
 
 const CONTACT_BUTTON = "Share live location with Mamá on WhatsApp";
@@ -54,7 +54,7 @@ it("opens WhatsApp with a link that follows the customer's phone", async () => {
   appNetwork.state = "offline";
   await pressButton(CONTACT_BUTTON);
 
-  appNetwork.state = "online";
+  await restoreNetwork();
 
   await waitFor(async () => {
     await app.adapters.location.moveTo(position);
@@ -82,7 +82,7 @@ describe("a call after an offline restart", () => {
   it("is logged once when the connection returns", async () => {
     const job = await callAfterOfflineRestart();
 
-    appNetwork.state = "online";
+    await restoreNetwork();
 
     expect(await waitForSafetyEvents(job)).toMatchObject([{ kind: "call" }]);
   });

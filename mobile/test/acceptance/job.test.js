@@ -2,8 +2,7 @@ import { screen, waitFor } from "@testing-library/react-native";
 
 import { createFakeLocation } from "@test/fake-adapters";
 import { enterText, pressButton } from "@test/interactions";
-import { renderApp } from "@test/render";
-import { terminateApp } from "@test/terminate-app";
+import { restartApp } from "@test/restart";
 
 import {
   createCustomer,
@@ -52,12 +51,11 @@ describe("the PIN", () => {
   it("is restored with the job after the app is killed", async () => {
     const customer = await createCustomer();
     await postOffer(await createOnlineProvider(), await postRide(customer));
-    const { adapters } = await openApp(customer);
+    const app = await openApp(customer);
     await pressButton(/^Accept \$/);
     const pin = (await screen.findByLabelText(/^Your PIN is/)).props.children;
 
-    await terminateApp();
-    await renderApp({ user: null, adapters });
+    await restartApp(app);
 
     expect(await screen.findByText(pin)).toBeOnTheScreen();
   });

@@ -11,7 +11,7 @@ import { httpAdapter } from "./app-network";
 
 const KM_PER_DEGREE_OF_LATITUDE = 111.195;
 
-export const OFFERED_PRICE = 25000;
+const OFFERED_PRICE = 25000;
 
 /** Returns an axios instance that resolves to response bodies. */
 export function createClient(token) {

@@ -1,12 +1,10 @@
 import { Agent } from "node:http";
 
-import { configure } from "@testing-library/react-native";
 import axios from "axios";
 
 import { appNetwork, sendAppRequest } from "./app-network";
 import { NodeWebSocket } from "./node-web-socket";
 
-configure({ asyncUtilTimeout: 15_000 });
 global.WebSocket = NodeWebSocket;
 
 // Compiling a module can block Jest for longer than the server keeps an idle connection open.
