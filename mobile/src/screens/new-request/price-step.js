@@ -26,6 +26,7 @@ import {
 import { useDraftQuote } from "./draft";
 import { PriceBreakdown } from "./price-breakdown";
 import { RequestSteps } from "./request-steps";
+import { useDoubleTapGuard } from "./use-double-tap-guard";
 
 export function PriceStep() {
   return (
@@ -41,6 +42,8 @@ function OfferedPriceForm({ quote }) {
   const draft = useRequestDraftStore();
   const createRequest = useCreateRequest();
   const isOffline = useIsOffline();
+  // "Post request" appears at the position of the previous step's "Continue".
+  const isDoubleTapPossible = useDoubleTapGuard();
   const { minPrice, maxPrice, referencePrice } = quote;
   const { handleSubmit, inputProps } = usePriceForm({
     initialPrice: draft.offeredPrice ?? referencePrice,
@@ -88,7 +91,7 @@ function OfferedPriceForm({ quote }) {
           {!isOffline && <ErrorBanner error={createRequest.error} onRetry={submitForm} />}
           <Button
             label={t("post")}
-            disabled={isOffline}
+            disabled={isOffline || isDoubleTapPossible}
             loading={createRequest.isPending || createRequest.isSuccess}
             onPress={submitForm}
           />

@@ -9,7 +9,7 @@ import { enterText, pressButton } from "@test/interactions";
 import { mockRequestFormApi, openRouteStep, QUOTE } from "./request-form";
 
 async function openPriceStep({ notes = "" } = {}) {
-  const view = await openRouteStep();
+  const view = await openRouteStep({ hasFakeTimers: true });
   await screen.findByLabelText("Pickup: Teatro Solís");
   await enterText("Notes (optional)", notes);
   await pressButton("Continue");
@@ -35,6 +35,12 @@ it("posts a ride to a recent destination at the reference price in three taps", 
   expect(getPostedBodies()).toMatchObject([
     { service: "ride", pickup: TEATRO_SOLIS, dropoff: ELLAURI_350, offeredPrice: 26500 }
   ]);
+});
+
+it("does not post on the second tap of a double tap on Continue", async () => {
+  await openPriceStep();
+
+  expect(await screen.findByRole("button", { name: "Post request" })).toBeDisabled();
 });
 
 it("posts the typed price and notes", async () => {
@@ -119,7 +125,7 @@ it("retries a failed post with the same id", async () => {
 
 it("blocks posting offline, with a banner", async () => {
   await openPriceStep();
-  await screen.findByLabelText("Your price");
+  await screen.findByRole("button", { name: "Post request", disabled: false });
 
   await setNetworkType("none");
 
