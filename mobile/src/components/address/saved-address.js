@@ -32,6 +32,7 @@ export function SavedAddressRow({ address, ...rowProps }) {
       icon={KIND_ICONS[address.kind]}
       title={getSavedAddressName(address)}
       subtitle={address.label}
+      subtitleLineCount={2}
       {...rowProps}
     />
   );

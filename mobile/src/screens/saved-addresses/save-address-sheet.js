@@ -9,10 +9,10 @@ import { z } from "zod/v3";
 
 import { useSaveAddress } from "@/api/addresses";
 import { MAX_NAME_LENGTH } from "@/components/account/schemas";
+import { AddressRow } from "@/components/address-row";
 import { Button } from "@/components/button";
 import { ErrorBanner } from "@/components/error-banner";
 import { FormTextField } from "@/components/form-text-field";
-import { ListRow } from "@/components/list-row";
 import { Sheet } from "@/components/sheet";
 
 const presetAddressSchema = z.object({});
@@ -47,7 +47,7 @@ export function SaveAddressSheet({ address, location, onClose }) {
 
   return (
     <Sheet visible={location !== null} onClose={onClose} title={t(`formTitles.${kind}`)}>
-      <ListRow icon={MapPin} title={location?.label} />
+      {location && <AddressRow icon={MapPin} label={location.label} />}
       {hasName && (
         <FormTextField
           control={control}
