@@ -5,6 +5,7 @@ import { AppText } from "@/components/app-text";
 import { Card } from "@/components/card";
 import { ListRow } from "@/components/list-row";
 import { RouteSummary } from "@/components/route-summary";
+import { Row } from "@/components/row";
 import { SERVICE_ICONS } from "@/components/services";
 import { StatusPill } from "@/components/status-pill";
 import { useFormats } from "@/components/use-formats";
@@ -25,19 +26,19 @@ export function JobCard({ job, onPress }) {
         icon={SERVICE_ICONS[request.service]}
         title={t(`services.${request.service}`)}
         subtitle={formatDateTime(job.closedAt ?? request.scheduledAt ?? job.assignedAt)}
-        trailing={
-          <AppText variant="heading" tone={hasJobFailed(job) ? "muted" : "default"}>
-            {formatPrice(job.agreedPrice)}
-          </AppText>
-        }
       />
       <RouteSummary {...request} numberOfLines={1} />
-      <StatusPill {...phase} style={styles.phase} />
+      <Row wrap gap={spacing.xs} style={styles.footer}>
+        <StatusPill {...phase} />
+        <AppText variant="heading" tone={hasJobFailed(job) ? "muted" : "default"}>
+          {formatPrice(job.agreedPrice)}
+        </AppText>
+      </Row>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: { gap: spacing.xxs, paddingTop: spacing.xs },
-  phase: { alignSelf: "flex-start", marginTop: spacing.xxs }
+  footer: { justifyContent: "space-between", marginTop: spacing.xxs }
 });

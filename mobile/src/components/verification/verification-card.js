@@ -5,7 +5,7 @@ import { colors, radii, spacing, tones } from "@/design/tokens";
 
 import { AppText } from "@/components/app-text";
 import { Card } from "@/components/card";
-import { ListRow } from "@/components/list-row";
+import { IconCircle } from "@/components/icon-circle";
 import { Row } from "@/components/row";
 import { STAGE_APPEARANCES } from "./appearance";
 import { summarizeVerification } from "./checklist";
@@ -33,11 +33,19 @@ export function VerificationCard({ provider, children }) {
 
   return (
     <Card tone={tone}>
-      <ListRow icon={icon} tone={tone} title={t(`stages.${stage}.title`)} subtitle={message} />
-      {hasProgress && <ChecklistProgress items={requiredItems} />}
+      <Row>
+        <IconCircle icon={icon} tone={tone} />
+        <AppText variant="strong" style={styles.title}>
+          {t(`stages.${stage}.title`)}
+        </AppText>
+      </Row>
       {Boolean(provider.suspensionReason) && (
         <AppText>{t("stages.suspended.reason", { reason: provider.suspensionReason })}</AppText>
       )}
+      <AppText variant="caption" tone="muted">
+        {message}
+      </AppText>
+      {hasProgress && <ChecklistProgress items={requiredItems} />}
       {children}
     </Card>
   );
@@ -73,6 +81,7 @@ function ChecklistProgress({ items }) {
 }
 
 const styles = StyleSheet.create({
+  title: { flex: 1 },
   progress: { gap: spacing.xs },
   segment: { flex: 1, height: 6, borderRadius: radii.full }
 });

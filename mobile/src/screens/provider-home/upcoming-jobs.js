@@ -1,5 +1,4 @@
 import { router } from "expo-router";
-import CalendarClock from "lucide-react-native/icons/calendar-clock";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
@@ -46,7 +45,6 @@ function UpcomingJobRow({ job }) {
   const { formatDateTime, formatPrice } = useFormats();
   return (
     <ListRow
-      icon={CalendarClock}
       title={formatDateTime(job.request.scheduledAt)}
       subtitle={t("pickup", { address: job.request.pickup.label })}
       subtitleLineCount={2}

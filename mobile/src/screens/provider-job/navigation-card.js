@@ -23,9 +23,9 @@ export function NavigationCard({ job }) {
   return (
     <Card style={styles.card}>
       {passedStopCount > 0 && <PassedStop job={job} stopNumber={passedStopCount} />}
-      <Row gap={spacing.xs}>
+      <Row wrap gap={spacing.xs}>
         <WaypointIcon kind={destination.kind} />
-        <AppText variant="label" tone="muted" style={styles.text}>
+        <AppText variant="label" tone="muted" style={styles.label}>
           {destination.kind === "stop"
             ? t("stops.name", { number: passedStopCount + 1 })
             : t(`common:waypoints.${destination.kind}`)}
@@ -44,7 +44,7 @@ export function NavigationCard({ job }) {
       {laterDestinations.map(({ kind, label }, index) => (
         <Row key={index} gap={spacing.xs}>
           <WaypointIcon kind={kind} />
-          <AppText variant="caption" tone="muted" numberOfLines={1} style={styles.text}>
+          <AppText variant="caption" tone="muted" numberOfLines={1} style={styles.address}>
             {t("stops.then", { address: label })}
           </AppText>
         </Row>
@@ -58,7 +58,7 @@ function PassedStop({ job, stopNumber }) {
   return (
     <Row gap={spacing.xs} style={styles.passedStop}>
       <Check color={colors.success} size={iconSizes.sm} />
-      <AppText variant="caption" tone="muted" numberOfLines={1} style={styles.text}>
+      <AppText variant="caption" tone="muted" numberOfLines={1} style={styles.address}>
         {job.request.stops[stopNumber - 1].label}
       </AppText>
       <Button
@@ -72,6 +72,7 @@ function PassedStop({ job, stopNumber }) {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.xs, paddingTop: spacing.sm },
-  text: { flex: 1 },
+  label: { flexGrow: 1 },
+  address: { flex: 1 },
   passedStop: { marginVertical: -spacing.xs }
 });

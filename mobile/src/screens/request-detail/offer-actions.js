@@ -7,7 +7,6 @@ import { useConfig } from "@/api/config";
 import { useIsOffline } from "@/api/connection-status";
 import { useCreateOffer } from "@/api/offers";
 import { AppText } from "@/components/app-text";
-import { Banner } from "@/components/banner";
 import { Button } from "@/components/button";
 import { ErrorBanner } from "@/components/error-banner";
 import { IconButton } from "@/components/icon-button";
@@ -41,9 +40,6 @@ export function OfferActions({ request }) {
 
   return (
     <>
-      {request.myOffer?.status === "rejected" && (
-        <Banner message={t("rejected", { price: formatPrice(request.myOffer.price) })} />
-      )}
       {createOffer.error?.isTransient && !isOffline && (
         <ErrorBanner error={createOffer.error} onRetry={() => sendOffer(createOffer.variables)} />
       )}

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import { useRequest } from "@/api/requests";
 import { navigateBack } from "@/components/back-button";
+import { Banner } from "@/components/banner";
 import { ChatButton } from "@/components/chat-button";
 import { MapScreen } from "@/components/map-screen";
 import { OutcomeScreen } from "@/components/outcome-screen";
@@ -11,6 +12,7 @@ import { QueryScreen } from "@/components/query-screen";
 import { RequestNotes } from "@/components/request-notes";
 import { RequestOverview } from "@/components/request-overview";
 import { BlockUserRow } from "@/components/trust/block-user-row";
+import { useFormats } from "@/components/use-formats";
 import { getFirstName } from "@/i18n/formats";
 import { useCurrentPosition } from "@/location/use-current-position";
 
@@ -29,6 +31,7 @@ export function RequestDetailScreen({ requestId }) {
 
 function OpenRequest({ request }) {
   const { t } = useTranslation("requestDetail");
+  const { formatPrice } = useFormats();
   const { data: ownPosition } = useCurrentPosition();
   const { pickup, stops, dropoff, customer, myOffer } = request;
   const fitPoints = [ownPosition, pickup, ...stops, dropoff].filter(Boolean);
@@ -49,6 +52,9 @@ function OpenRequest({ request }) {
         )
       }
     >
+      {myOffer?.status === "rejected" && (
+        <Banner message={t("rejected", { price: formatPrice(myOffer.price) })} />
+      )}
       <RequestOverview request={request} />
       <RequestNotes notes={request.notes} />
       <BlockUserRow person={customer} onBlocked={navigateBack} />
