@@ -25,6 +25,7 @@ export function Chip({ label, selected = false, icon: Icon, style, ...pressableP
 
 const styles = StyleSheet.create({
   chip: {
+    maxWidth: "100%",
     minHeight: MIN_TOUCH_SIZE,
     flexDirection: "row",
     alignItems: "center",
