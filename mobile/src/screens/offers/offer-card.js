@@ -18,9 +18,10 @@ import { MIN_TOUCH_SIZE, spacing } from "@/design/tokens";
  * @param {object} props
  * @param {import("@/api/schema").OfferDetail} props.offer
  * @param {import("@/api/schema").RequestDetail} props.request
+ * @param {boolean} props.isPrimary Whether its Accept is the screen's one gradient button.
  * @param {string | null} props.acceptingOfferId The offer whose acceptance is in flight.
  */
-export function OfferCard({ offer, request, acceptingOfferId, onAccept, onReject }) {
+export function OfferCard({ offer, request, isPrimary, acceptingOfferId, onAccept, onReject }) {
   const { t } = useTranslation("offers");
   const { formatPrice, formatDuration } = useFormats();
   const { provider } = offer;
@@ -54,6 +55,7 @@ export function OfferCard({ offer, request, acceptingOfferId, onAccept, onReject
             <Button
               compact
               variant="secondary"
+              tone="muted"
               label={t("reject")}
               accessibilityLabel={t("rejectLabel", { name: provider.name })}
               disabled={isOffline || isAccepting}
@@ -62,6 +64,8 @@ export function OfferCard({ offer, request, acceptingOfferId, onAccept, onReject
             />
             <Button
               compact
+              variant={isPrimary ? "primary" : "secondary"}
+              tone={isPrimary ? undefined : "live"}
               label={t("accept")}
               accessibilityLabel={t("acceptLabel", { name: provider.name, price })}
               disabled={isOffline || (isAccepting && acceptingOfferId !== offer.id)}

@@ -26,8 +26,10 @@ export function OfferList({ request, acceptingOfferId, onAccept }) {
   const { offers, sortKey, sortOffers } = useOfferOrder(offersQuery.data);
   const bottomInset = useBottomInset();
 
-  const pendingCount = offers.filter(({ status }) => status === "pending").length;
-  useAnnouncement(pendingCount > 0 ? t("offerCount", { count: pendingCount }) : null);
+  const pendingOffers = offers.filter(({ status }) => status === "pending");
+  useAnnouncement(
+    pendingOffers.length > 0 ? t("offerCount", { count: pendingOffers.length }) : null
+  );
 
   const header = (
     <View style={styles.header}>
@@ -59,6 +61,7 @@ export function OfferList({ request, acceptingOfferId, onAccept }) {
           <OfferCard
             offer={offer}
             request={request}
+            isPrimary={offer.id === pendingOffers[0]?.id}
             acceptingOfferId={acceptingOfferId}
             onAccept={() => onAccept(offer.id)}
             onReject={() => setOfferToReject(offer)}

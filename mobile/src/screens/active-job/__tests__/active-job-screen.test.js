@@ -19,6 +19,12 @@ function buildPoint(overrides) {
   return { lat: ELLAURI_350.lat, lng: ELLAURI_350.lng, at: buildTimestamp(), ...overrides };
 }
 
+it("shows the pickup address while the provider is on the way", async () => {
+  await renderActiveJob();
+
+  expect(screen.getByLabelText("Pickup: Teatro Solís")).toBeOnTheScreen();
+});
+
 describe("the PIN", () => {
   it("is shown from the secure store", async () => {
     await renderActiveJob();

@@ -1,4 +1,6 @@
+import { FlashList } from "@shopify/flash-list";
 import { screen, waitFor } from "@testing-library/react-native";
+import { AccessibilityInfo } from "react-native";
 
 import { queryClient } from "@/api/query-client";
 import { queryKeys } from "@/api/query-keys";
@@ -39,8 +41,9 @@ async function emitOffers(offers) {
   await emitEvent("offer.update", { requestId: "r1" });
 }
 
+/** FlashList positions its cells absolutely, so the tree's order is not the visible order. */
 function getProviderNames() {
-  return screen.getAllByText(/^(Ana|Bruno|Carla)$/).map((element) => element.props.children);
+  return screen.UNSAFE_getByType(FlashList).props.data.map((offer) => offer.provider.name);
 }
 
 describe("the list of offers", () => {
@@ -58,6 +61,29 @@ describe("the list of offers", () => {
       expect(await screen.findByText(text)).toBeOnTheScreen();
     }
   );
+
+  it("shows the verified badge on the card", async () => {
+    await renderOffers({ offers: [ANA_OFFER] });
+
+    expect(await screen.findByLabelText("Verified")).toBeOnTheScreen();
+  });
+
+  it("reorders its cards when a sort chip is pressed", async () => {
+    await renderOffers({ offers: [ANA_OFFER, { ...BRUNO_OFFER, etaMin: 2 }] });
+
+    await pressButton("Nearest");
+
+    expect(getProviderNames()).toEqual(["Bruno", "Ana"]);
+  });
+
+  it("announces the number of offers to screen readers", async () => {
+    await renderOffers();
+
+    await emitOffers([ANA_OFFER, BRUNO_OFFER]);
+
+    await screen.findByText("Bruno");
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith("2 offers");
+  });
 
   it("appends a new offer although it is the cheapest", async () => {
     await renderOffers({ offers: [CARLA_OFFER, BRUNO_OFFER] });
