@@ -206,3 +206,9 @@ it("keeps the typed text after the screen is closed", async () => {
 
   expect(await screen.findByLabelText("Message")).toHaveDisplayValue("Blue do");
 });
+
+it("explains that phone numbers are masked", async () => {
+  await renderChat();
+
+  expect(await screen.findByText(/Phone numbers are hidden/)).toBeOnTheScreen();
+});

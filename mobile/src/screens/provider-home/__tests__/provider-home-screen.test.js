@@ -2,7 +2,15 @@ import { screen, waitFor } from "@testing-library/react-native";
 
 import { ProviderHomeScreen } from "@/screens/provider-home/provider-home-screen";
 import { isRequestSeen } from "@/state/seen-events-store";
-import { buildJob, buildOffer, buildPage, buildProvider, buildRequest } from "@test/factories";
+import {
+  buildJob,
+  buildOffer,
+  buildPage,
+  buildProvider,
+  buildRequest,
+  buildTimestamp,
+  buildUserSummary
+} from "@test/factories";
 import { createFakeLocation, createFakePushGateway } from "@test/fake-adapters";
 import { fakeApi } from "@test/fake-api";
 import { emitEvent } from "@test/fake-web-socket";
@@ -168,6 +176,14 @@ describe("the nearby requests", () => {
     expect(await screen.findByText("No nearby requests")).toBeOnTheScreen();
   });
 
+  it("shows the customer's rating", async () => {
+    const customer = buildUserSummary({ ratingAvg: 4.7, ratingCount: 12 });
+
+    await renderProviderHome({ requests: [buildRequest({ customer })] });
+
+    expect(await screen.findByLabelText("Rated 4.7 out of 5, 12 ratings")).toBeOnTheScreen();
+  });
+
   it("shows the provider's pending offer", async () => {
     await renderProviderHome({ requests: [buildRequest({ myOffer: buildOffer() })] });
 
@@ -189,6 +205,18 @@ it("leads back to the user's active job as a customer", async () => {
   await renderProviderHome();
 
   await pressButton("Follow");
+
+  expect(screen).toHavePathname("/jobs/j1");
+});
+
+it("opens an upcoming job", async () => {
+  const request = buildRequest({ scheduledAt: buildTimestamp(86_400) });
+  const job = buildJob({ id: "j1", role: "provider", isActive: false, request });
+  fakeApi.on("GET /jobs", buildPage([job]));
+  fakeApi.on("GET /jobs/j1", job);
+  await renderProviderHome();
+
+  await pressButton(/From Teatro Solís/);
 
   expect(screen).toHavePathname("/jobs/j1");
 });
