@@ -66,6 +66,14 @@ async def test_going_offline_lapses_pending_offers(customer, provider):
     assert await fetch_offer_status(customer, offer) == "lapsed"
 
 
+async def test_sign_out_lapses_pending_offers(customer, provider):
+    offer = await create_offer(provider, await create_request(customer))
+
+    await provider.delete("/auth/session")
+
+    assert await fetch_offer_status(customer, offer) == "lapsed"
+
+
 async def test_provider_goes_offline_after_five_minutes_without_position(provider, context, clock):
     clock.shift(timedelta(minutes=5, seconds=1))
 

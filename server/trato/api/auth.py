@@ -9,6 +9,7 @@ from trato.api.dependencies import (
 )
 from trato.schemas.auth import CodeReceipt, CodeRequest, CodeVerification, SignInResult
 from trato.services import auth, one_time_codes
+from trato.services.sign_out import sign_out
 
 router = APIRouter(prefix="/auth", tags=["auth"])
 
@@ -32,5 +33,5 @@ async def sign_in(body: CodeVerification, session: Session, context: Context) ->
 
 
 @router.delete("/session", status_code=204)
-async def sign_out(session: Session, principal: CurrentPrincipal) -> None:
-    await auth.sign_out(session, principal=principal)
+async def delete_auth_session(session: Session, principal: CurrentPrincipal) -> None:
+    await sign_out(session, principal=principal)

@@ -4,14 +4,12 @@ from functools import lru_cache
 from uuid import UUID, uuid4
 
 import jwt
-from sqlalchemy import bindparam, delete, select
+from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from trato.errors import UnauthenticatedError
 from trato.models.accounts import User
 from trato.models.auth import AuthSession
-from trato.realtime.notifications import TokenRevocation
-from trato.realtime.transactions import queue_notification
 from trato.schemas.auth import SignInResult
 from trato.services.accounts import get_account
 from trato.services.one_time_codes import consume_code
@@ -72,11 +70,6 @@ async def authenticate_token(session: AsyncSession, *, token: str, settings: Set
     if user is None:
         raise UnauthenticatedError("token is revoked or expired")
     return Principal(user, auth_session_id)
-
-
-async def sign_out(session: AsyncSession, *, principal: Principal) -> None:
-    await session.execute(delete(AuthSession).where(AuthSession.id == principal.auth_session_id))
-    queue_notification(session, TokenRevocation(user_id=principal.user.id))
 
 
 @lru_cache(maxsize=TOKEN_CACHE_SIZE)

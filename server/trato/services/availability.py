@@ -34,7 +34,7 @@ async def set_availability(
     if update.online:
         await _set_online(session, provider, update, region)
     else:
-        await _set_offline(session, [provider], position_timed_out=False)
+        await set_offline(session, [provider], position_timed_out=False)
     return await build_provider_detail(session, provider, region)
 
 
@@ -48,7 +48,7 @@ async def time_out_providers(session: AsyncSession) -> int:
     result = await session.scalars(add_row_lock(statement, ProviderProfile, skip_locked=True))
     providers = result.all()
     if providers:
-        await _set_offline(session, providers, position_timed_out=True)
+        await set_offline(session, providers, position_timed_out=True)
     return len(providers)
 
 
@@ -75,7 +75,7 @@ async def _set_online(
     queue_provider_update(session, provider)
 
 
-async def _set_offline(
+async def set_offline(
     session: AsyncSession, providers: Sequence[ProviderProfile], *, position_timed_out: bool
 ) -> None:
     for provider in providers:
