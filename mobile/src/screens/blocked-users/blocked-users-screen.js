@@ -1,4 +1,3 @@
-import { FlashList } from "@shopify/flash-list";
 import Ban from "lucide-react-native/icons/ban";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
@@ -12,6 +11,7 @@ import { EmptyState } from "@/components/empty-state";
 import { ListSeparator } from "@/components/list-separator";
 import { PageStatus } from "@/components/page-status";
 import { QueryState } from "@/components/query-state";
+import { RecyclingList } from "@/components/recycling-list";
 import { Row } from "@/components/row";
 import { Screen } from "@/components/screen";
 import { UnblockButton } from "@/components/trust/unblock-button";
@@ -30,7 +30,7 @@ export function BlockedUsersScreen() {
           users.length === 0 ? (
             <EmptyState icon={Ban} title={t("emptyTitle")} message={t("emptyMessage")} />
           ) : (
-            <FlashList
+            <RecyclingList
               data={users}
               keyExtractor={(user) => user.id}
               renderItem={({ item }) => <BlockedUserCard user={item} />}

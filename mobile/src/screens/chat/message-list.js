@@ -1,4 +1,3 @@
-import { FlashList } from "@shopify/flash-list";
 import MessagesSquare from "lucide-react-native/icons/messages-square";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet } from "react-native";
@@ -8,6 +7,7 @@ import { useMessages } from "@/api/threads";
 import { EmptyState } from "@/components/empty-state";
 import { PageStatus } from "@/components/page-status";
 import { QueryState } from "@/components/query-state";
+import { RecyclingList } from "@/components/recycling-list";
 import { spacing } from "@/design/tokens";
 import { useOutboxEntries } from "@/outbox/outbox-store";
 import { useAuthStore } from "@/state/auth-store";
@@ -50,7 +50,7 @@ export function MessageList({ ref, thread, otherPartyName }) {
   }
 
   return (
-    <FlashList
+    <RecyclingList
       ref={ref}
       data={rows}
       keyExtractor={(row) => row.id}

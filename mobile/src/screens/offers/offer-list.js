@@ -1,4 +1,3 @@
-import { FlashList } from "@shopify/flash-list";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -8,6 +7,7 @@ import { Chip } from "@/components/chip";
 import { ListSeparator } from "@/components/list-separator";
 import { NotificationPermissionBanner } from "@/components/notification-permission-banner";
 import { QueryState } from "@/components/query-state";
+import { RecyclingList } from "@/components/recycling-list";
 import { Row } from "@/components/row";
 import { useAnnouncement } from "@/components/use-announcement";
 import { useBottomInset } from "@/components/use-bottom-inset";
@@ -54,7 +54,7 @@ export function OfferList({ request, acceptingOfferId, onAccept }) {
 
   return (
     <>
-      <FlashList
+      <RecyclingList
         data={offers}
         keyExtractor={(offer) => offer.id}
         renderItem={({ item: offer }) => (

@@ -32,7 +32,7 @@ export function NearbyRequestList({ provider }) {
 
   return (
     <TabList
-      // FlashList can throw when its data shrinks, which happens whenever a request closes.
+      // RecyclingList would lose the scroll position whenever a request closes.
       ListComponent={FlatList}
       data={isAvailable ? requestsQuery.data : []}
       renderItem={({ item }) => <NearbyRequestCard request={item} />}
