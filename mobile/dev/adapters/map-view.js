@@ -43,11 +43,11 @@ function Marker({ position, children }) {
   return <View style={[styles.marker, getOffset(position)]}>{children}</View>;
 }
 
-function ProviderMarker({ position }) {
+function ProviderMarker({ position, vehicleKind }) {
   return (
     <Marker position={useInterpolatedPosition(position)}>
       <View testID="provider-marker">
-        <MarkerIcon kind="provider" />
+        <MarkerIcon kind={vehicleKind} />
       </View>
     </Marker>
   );

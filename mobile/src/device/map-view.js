@@ -56,8 +56,8 @@ function IconMarker({ kind, position, zIndex }) {
   );
 }
 
-function ProviderMarker({ position }) {
-  return <IconMarker kind="provider" position={useInterpolatedPosition(position)} zIndex={2} />;
+function ProviderMarker({ position, vehicleKind }) {
+  return <IconMarker kind={vehicleKind} position={useInterpolatedPosition(position)} zIndex={2} />;
 }
 
 /** Lets touches through, so that "Choose on map" still moves the camera without tiles. */

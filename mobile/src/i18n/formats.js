@@ -8,6 +8,8 @@ const METERS_PER_KM = 1000;
 const MINUTES_PER_HOUR = 60;
 const SECONDS_PER_MINUTE = 60;
 const DAY_OFFSETS = { yesterday: -1, today: 0, tomorrow: 1 };
+// Five decimals of a degree are about one metre.
+const COORDINATE_DIGITS = 5;
 
 // Hermes delegates Intl to the operating system, whose number formats differ between versions.
 function formatNumber(value, fractionDigits) {
@@ -102,4 +104,9 @@ export function formatRating(ratingAvg) {
 /** A deleted account has no `name`. */
 export function getFirstName(person) {
   return person.name?.split(" ")[0] ?? i18n.t("job:deletedUser");
+}
+
+/** Maps apps read this form in every language. */
+export function formatCoordinates({ lat, lng }) {
+  return `${lat.toFixed(COORDINATE_DIGITS)}, ${lng.toFixed(COORDINATE_DIGITS)}`;
 }

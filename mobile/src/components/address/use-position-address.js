@@ -1,6 +1,7 @@
 import { useMemo } from "react";
 
 import { useNearestAddress } from "@/api/addresses";
+import { formatCoordinates } from "@/i18n/formats";
 
 /**
  * Returns `position` labelled with its nearest address, or with its coordinates if the lookup
@@ -12,6 +13,6 @@ export function usePositionAddress(position) {
   return useMemo(() => {
     if (!position || isPending) return null;
     const { lat, lng } = position;
-    return { lat, lng, label: nearestAddress?.label ?? `${lat.toFixed(5)}, ${lng.toFixed(5)}` };
+    return { lat, lng, label: nearestAddress?.label ?? formatCoordinates(position) };
   }, [position, isPending, nearestAddress]);
 }

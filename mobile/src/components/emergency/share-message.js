@@ -1,8 +1,5 @@
 import { i18n } from "@/i18n";
-import { formatTime } from "@/i18n/formats";
-
-// Five decimals of a degree are about one metre.
-const COORDINATE_DIGITS = 5;
+import { formatCoordinates, formatTime } from "@/i18n/formats";
 
 /**
  * Builds the text for an emergency contact. Its facts stay useful after the link at `url` closes.
@@ -23,9 +20,4 @@ export function buildShareMessage({ job, otherPartyName, url, position, at }) {
     position && t("position", { time: formatTime(at), coordinates: formatCoordinates(position) })
   ];
   return lines.filter(Boolean).join("\n");
-}
-
-/** Maps apps read this form in every language. */
-function formatCoordinates({ lat, lng }) {
-  return `${lat.toFixed(COORDINATE_DIGITS)}, ${lng.toFixed(COORDINATE_DIGITS)}`;
 }

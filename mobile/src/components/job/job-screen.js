@@ -81,7 +81,7 @@ function HeaderActions({ job }) {
 function LiveProviderMarker({ job }) {
   const { ProviderMarker } = useAdapters().map;
   const position = useProviderPosition(job);
-  return position && <ProviderMarker position={position} />;
+  return position && <ProviderMarker position={position} vehicleKind={job.vehicle.kind} />;
 }
 
 const styles = StyleSheet.create({

@@ -17,7 +17,7 @@
  *
  * @typedef {object} MapAdapter
  * @property {import("react").ComponentType<MapViewProps>} MapView Fills its parent view.
- * @property {import("react").ComponentType<{position: Position}>} ProviderMarker
+ * @property {import("react").ComponentType<{position: Position, vehicleKind: string}>} ProviderMarker
  */
 
 /** The space between the framed points and the edges of the visible map. */

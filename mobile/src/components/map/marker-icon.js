@@ -1,20 +1,22 @@
-import CarFront from "lucide-react-native/icons/car-front";
 import { StyleSheet, View } from "react-native";
 
 import { colors, radii, tones } from "@/design/tokens";
 
+import { VEHICLE_ICONS } from "../vehicle-icons";
 import { WaypointIcon } from "../waypoint-icon";
 
 /**
  * The view inside a map marker, anchored at its centre.
  *
- * @param {{kind: "pickup" | "stop" | "dropoff" | "ownPosition" | "provider"}} props
+ * @param {object} props
+ * @param {"pickup" | "stop" | "dropoff" | "ownPosition" | import("@/api/schema").VehicleKind} props.kind
  */
 export function MarkerIcon({ kind }) {
-  if (kind === "provider") {
+  const VehicleIcon = VEHICLE_ICONS[kind];
+  if (VehicleIcon) {
     return (
       <View style={[styles.circle, styles.provider]}>
-        <CarFront color={colors.background} size={20} />
+        <VehicleIcon color={colors.background} size={20} />
       </View>
     );
   }

@@ -135,10 +135,10 @@ it.each([
   [0.5, 0.5],
   [2, 1]
 ])("after %d s, has moved the provider marker %d of the way", async (seconds, expectedFraction) => {
-  render(<map.ProviderMarker position={{ lat: 0, lng: 0 }} />);
-  screen.rerender(<map.ProviderMarker position={{ lat: 1, lng: 0 }} />);
+  render(<map.ProviderMarker vehicleKind="car" position={{ lat: 0, lng: 0 }} />);
+  screen.rerender(<map.ProviderMarker vehicleKind="car" position={{ lat: 1, lng: 0 }} />);
 
   await advanceClock(seconds);
 
-  expect(screen.getByTestId("provider").props.coordinate.latitude).toBeCloseTo(expectedFraction, 1);
+  expect(screen.getByTestId("car").props.coordinate.latitude).toBeCloseTo(expectedFraction, 1);
 });

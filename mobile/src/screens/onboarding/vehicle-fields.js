@@ -1,7 +1,3 @@
-import CarFront from "lucide-react-native/icons/car-front";
-import Motorbike from "lucide-react-native/icons/motorbike";
-import Truck from "lucide-react-native/icons/truck";
-import Van from "lucide-react-native/icons/van";
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -12,9 +8,8 @@ import { Field } from "@/components/field";
 import { FormTextField } from "@/components/form-text-field";
 import { PhotoField } from "@/components/photo-field";
 import { Row } from "@/components/row";
+import { VEHICLE_ICONS } from "@/components/vehicle-icons";
 import { spacing } from "@/design/tokens";
-
-const KIND_ICONS = { car: CarFront, motorbike: Motorbike, van: Van, truck: Truck };
 
 export function VehicleFields({ form: { control, setFocus } }) {
   const { t } = useTranslation("onboarding", { keyPrefix: "vehicle" });
@@ -72,7 +67,7 @@ function KindField({ control }) {
   return (
     <Field label={t("kind")}>
       <Row wrap gap={spacing.xs}>
-        {Object.entries(KIND_ICONS).map(([kind, icon]) => (
+        {Object.entries(VEHICLE_ICONS).map(([kind, icon]) => (
           <Chip
             key={kind}
             icon={icon}
