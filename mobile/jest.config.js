@@ -14,6 +14,8 @@ module.exports = {
     createProject("ios", { testMatch: ["<rootDir>/src/**/__tests__/*.test.js"], setupFile }),
     createProject("android", { testMatch: PLATFORM_TESTS, setupFile })
   ],
+  // With --expose-gc, this frees each file's modules. Otherwise the process grows past 2 GB.
+  logHeapUsage: true,
   // The first test of a file also compiles the modules that React Native loads lazily.
   testTimeout: 120_000
 };

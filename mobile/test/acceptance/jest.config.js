@@ -1,6 +1,8 @@
+const unitConfig = require("../../jest.config");
 const { createProject } = require("../jest-projects");
 
 module.exports = {
+  ...unitConfig,
   projects: ["ios", "android"].map((platform) =>
     createProject(platform, {
       testMatch: ["<rootDir>/test/acceptance/*.test.js"],
@@ -10,6 +12,5 @@ module.exports = {
   globalSetup: "./start-server.js",
   globalTeardown: "./stop-server.js",
   // The tests share one server.
-  maxWorkers: 1,
-  testTimeout: 120_000
+  maxWorkers: 1
 };
