@@ -1,8 +1,14 @@
 const { expect, test } = require("@playwright/test");
 
 const { callApi, createUser, fetchLatestCode } = require("../support/api");
-const { createReviewer, openConsole, signIn, submitField } = require("../support/console");
+const { createReviewer, signIn, submitField } = require("../support/console");
 const { CONSOLE_URL } = require("../support/urls");
+
+async function signInAsReviewer(page, path = "") {
+  await page.goto(CONSOLE_URL + path);
+  await signIn(page, await createReviewer());
+  await page.getByRole("button", { name: "Sign out" }).waitFor();
+}
 
 /** Runs `performSignIn`, and returns the session that the server issued during it. */
 async function captureSession(page, performSignIn) {
@@ -50,7 +56,7 @@ test("revokes a non-reviewer's token", async ({ page }) => {
 });
 
 test("keeps the session across a reload", async ({ page }) => {
-  await openConsole(page, "providers");
+  await signInAsReviewer(page, "providers");
 
   await page.reload();
 
@@ -58,7 +64,7 @@ test("keeps the session across a reload", async ({ page }) => {
 });
 
 test("revokes the token on sign-out", async ({ page }) => {
-  const session = await captureSession(page, () => openConsole(page));
+  const session = await captureSession(page, () => signInAsReviewer(page));
 
   await page.getByRole("button", { name: "Sign out" }).click();
   await page.getByLabel("Phone number").waitFor();
@@ -67,7 +73,7 @@ test("revokes the token on sign-out", async ({ page }) => {
 });
 
 test("returns to sign-in when the server rejects the token", async ({ page }) => {
-  const session = await captureSession(page, () => openConsole(page));
+  const session = await captureSession(page, () => signInAsReviewer(page));
 
   await callApi("DELETE", "/auth/session", { user: session });
 

@@ -18,13 +18,16 @@ async function signIn(page, { phone, typedPhone = phone }) {
   await submitField(page, "6-digit code", await fetchLatestCode(phone));
 }
 
-/** Opens `path` of the console as a new reviewer, and returns that reviewer. */
+/** Opens `path` of the console with the stored session of a new reviewer. */
 async function openConsole(page, path = "") {
-  const reviewer = await createReviewer();
+  const { id, token } = await createReviewer();
+  const session = { token, reviewer: { id, name: REVIEWER_NAME, photoUrl: null } };
+  await page.addInitScript(
+    (value) => window.sessionStorage.setItem("trato.session", value),
+    JSON.stringify({ state: { session }, version: 0 })
+  );
   await page.goto(CONSOLE_URL + path);
-  await signIn(page, reviewer);
   await page.getByText(REVIEWER_NAME).first().waitFor();
-  return reviewer;
 }
 
 function getRow(page, text) {
