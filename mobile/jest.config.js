@@ -5,7 +5,7 @@ const setupFile = "<rootDir>/test/setup-fake-server.js";
 // The tests of the device adapters, the navigators and every module that reads `Platform`.
 const PLATFORM_TESTS = [
   "<rootDir>/src/{device,location,navigation,notifications}/__tests__/*.test.js",
-  "<rootDir>/src/components/__tests__/{interrupted-pick,permission-banners}.test.js",
+  "<rootDir>/src/components/*/__tests__/{interrupted-pick,permission-banners}.test.js",
   "<rootDir>/src/screens/provider-job/__tests__/provider-job-screen.test.js"
 ];
 

@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
 import { useJob } from "@/api/jobs";
-import { QueryScreen } from "@/components/query-screen";
+import { QueryScreen } from "@/components/layout/query-screen";
 
 import { fakeApi } from "./fake-api";
 import { renderScreen } from "./render";

@@ -5,7 +5,7 @@ import Svg, { Polyline } from "react-native-svg";
 import { MarkerIcon } from "@/components/map/marker-icon";
 import { useCameraFraming } from "@/components/map/use-camera-framing";
 import { useInterpolatedPosition } from "@/components/map/use-interpolated-position";
-import { listWaypoints } from "@/components/waypoints";
+import { listWaypoints } from "@/components/request/waypoints";
 import { mapColors } from "@/design/map-style";
 
 import {

@@ -9,7 +9,7 @@ import { CAMERA_MARGIN, STREET_ZOOM } from "@/components/map/map-contract";
 import { MarkerIcon } from "@/components/map/marker-icon";
 import { useCameraFraming } from "@/components/map/use-camera-framing";
 import { useInterpolatedPosition } from "@/components/map/use-interpolated-position";
-import { listWaypoints } from "@/components/waypoints";
+import { listWaypoints } from "@/components/request/waypoints";
 import { googleMapStyle, mapColors } from "@/design/map-style";
 import { motion, spacing } from "@/design/tokens";
 

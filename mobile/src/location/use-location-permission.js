@@ -4,7 +4,7 @@ import { AppState, Platform } from "react-native";
 import { useAdapters } from "@/adapters";
 import { refreshQueries } from "@/api/query-client";
 import { queryKeys } from "@/api/query-keys";
-import { usePermission } from "@/components/use-permission";
+import { usePermission } from "@/components/permissions/use-permission";
 
 /** The foreground location permission. Its `status` is a `LocationStatus`. */
 export function useLocationPermission() {

@@ -1,6 +1,6 @@
 import { Stack } from "expo-router";
 
-import { useInterruptedPickNavigation } from "@/components/interrupted-pick";
+import { useInterruptedPickNavigation } from "@/components/photo/interrupted-pick";
 
 import { useNotificationNavigation } from "./use-notification-navigation";
 import { useOpenWorkNavigation } from "./use-open-work-navigation";

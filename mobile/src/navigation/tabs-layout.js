@@ -6,7 +6,7 @@ import UserRound from "lucide-react-native/icons/user-round";
 import Wallet from "lucide-react-native/icons/wallet";
 import { useTranslation } from "react-i18next";
 
-import { FloatingTabBar } from "@/components/floating-tab-bar";
+import { FloatingTabBar } from "@/components/layout/floating-tab-bar";
 import { useRoleStore } from "@/state/role-store";
 
 export function TabsLayout() {

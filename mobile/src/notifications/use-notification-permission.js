@@ -1,6 +1,6 @@
 import { useAdapters } from "@/adapters";
 import { queryKeys } from "@/api/query-keys";
-import { usePermission } from "@/components/use-permission";
+import { usePermission } from "@/components/permissions/use-permission";
 
 export function useNotificationPermission() {
   return usePermission(queryKeys.notificationPermission, useAdapters().pushGateway);

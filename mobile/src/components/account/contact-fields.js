@@ -4,12 +4,13 @@ import { useFieldArray } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import { AppText } from "../app-text";
-import { Button } from "../button";
-import { Card } from "../card";
-import { FormTextField } from "../form-text-field";
-import { IconButton } from "../icon-button";
-import { Row } from "../row";
+import { AppText } from "@/components/app-text";
+import { Button } from "@/components/button";
+import { Card } from "@/components/card";
+import { FormTextField } from "@/components/form/form-text-field";
+import { IconButton } from "@/components/icon-button";
+import { Row } from "@/components/row";
+
 import { MAX_CONTACT_COUNT } from "./schemas";
 
 /** The `contacts` field array of a form: one card per emergency contact. */

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 
-import { FormTextField } from "../form-text-field";
-import { PhotoField } from "../photo-field";
+import { FormTextField } from "@/components/form/form-text-field";
+import { PhotoField } from "@/components/photo/photo-field";
 
 /** The `photoUrl` and `name` fields of a form. */
 export function IdentityFields({ control }) {

@@ -3,9 +3,8 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useSignOut } from "@/api/auth";
-
-import { Button } from "../button";
-import { ConfirmSheet } from "../confirm-sheet";
+import { Button } from "@/components/button";
+import { ConfirmSheet } from "@/components/confirm-sheet";
 
 export function SignOutButton() {
   const { t } = useTranslation("profile", { keyPrefix: "signOut" });

@@ -5,12 +5,12 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { useAddressSearch, useSavedAddresses } from "@/api/addresses";
-import { AddressRow } from "@/components/address-row";
 import { EmptyState } from "@/components/empty-state";
 import { QueryState } from "@/components/query-state";
 import { SectionTitle } from "@/components/section-title";
 import { spacing } from "@/design/tokens";
 
+import { AddressRow } from "./address-row";
 import {
   getLocation,
   getSavedAddressName,

@@ -7,8 +7,8 @@ import { View } from "react-native";
 
 import { MIN_ADDRESS_QUERY_LENGTH } from "@/api/addresses";
 import { AppText } from "@/components/app-text";
-import { ListRow } from "@/components/list-row";
-import { TextField } from "@/components/text-field";
+import { TextField } from "@/components/form/text-field";
+import { ListRow } from "@/components/list/list-row";
 import { colors, iconSizes } from "@/design/tokens";
 import { useCurrentPosition } from "@/location/use-current-position";
 

@@ -5,9 +5,9 @@ import { StyleSheet, View } from "react-native";
 import { useConfig } from "@/api/config";
 import { AppText } from "@/components/app-text";
 import { Button } from "@/components/button";
-import { MapScreen } from "@/components/map-screen";
+import { MapScreen } from "@/components/layout/map-screen";
+import { WaypointIcon } from "@/components/request/waypoint-icon";
 import { useAnnouncement } from "@/components/use-announcement";
-import { WaypointIcon } from "@/components/waypoint-icon";
 import { colors, radii, spacing } from "@/design/tokens";
 import { useCurrentPosition } from "@/location/use-current-position";
 

@@ -3,7 +3,7 @@ import House from "lucide-react-native/icons/house";
 import Star from "lucide-react-native/icons/star";
 
 import { useRecentAddresses, useSavedAddresses } from "@/api/addresses";
-import { ListRow } from "@/components/list-row";
+import { ListRow } from "@/components/list/list-row";
 import { i18n } from "@/i18n";
 
 const KIND_ICONS = { home: House, work: Briefcase, other: Star };

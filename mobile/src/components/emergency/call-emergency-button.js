@@ -5,7 +5,7 @@ import { Linking, StyleSheet, View } from "react-native";
 
 import { useEmergencyNumber } from "@/api/config";
 import { Button } from "@/components/button";
-import { FieldMessage } from "@/components/field-message";
+import { FieldMessage } from "@/components/form/field-message";
 import { spacing } from "@/design/tokens";
 
 import { useSafetyLog } from "./use-safety-log";

@@ -2,7 +2,7 @@ import Radio from "lucide-react-native/icons/radio";
 import { useTranslation } from "react-i18next";
 
 import { Banner } from "@/components/banner";
-import { LocationPermissionBanner } from "@/components/location-permission-banner";
+import { LocationPermissionBanner } from "@/components/permissions/location-permission-banner";
 import { Sheet } from "@/components/sheet";
 import { useLocationPermission } from "@/location/use-location-permission";
 import { retryEntry } from "@/outbox/outbox";

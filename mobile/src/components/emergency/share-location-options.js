@@ -7,9 +7,9 @@ import { StyleSheet, View } from "react-native";
 import { useMe } from "@/api/account";
 import { useConfig } from "@/api/config";
 import { AppText } from "@/components/app-text";
-import { FieldMessage } from "@/components/field-message";
+import { FieldMessage } from "@/components/form/field-message";
 import { useOtherParty } from "@/components/job/use-other-party";
-import { ListRow } from "@/components/list-row";
+import { ListRow } from "@/components/list/list-row";
 import { spacing } from "@/design/tokens";
 
 import { openMessageDraft } from "./open-message-draft";

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/app-text";
+import { useServiceTranslation } from "@/components/request/use-service-translation";
 import { Row } from "@/components/row";
 import { useFormats } from "@/components/use-formats";
-import { useServiceTranslation } from "@/components/use-service-translation";
 
 export function AgreedPrice({ job }) {
   const { t } = useServiceTranslation(job.request.service, "job");

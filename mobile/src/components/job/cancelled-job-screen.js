@@ -1,7 +1,7 @@
 import CircleX from "lucide-react-native/icons/circle-x";
 
-import { OutcomeScreen } from "@/components/outcome-screen";
-import { PostAgainButton } from "@/components/post-again-button";
+import { OutcomeScreen } from "@/components/layout/outcome-screen";
+import { PostAgainButton } from "@/components/request/post-again-button";
 import { ReportButton } from "@/components/trust/report-button";
 
 import { useCancellationText } from "./use-cancellation-text";

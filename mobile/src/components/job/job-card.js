@@ -3,10 +3,10 @@ import { StyleSheet } from "react-native";
 
 import { AppText } from "@/components/app-text";
 import { Card } from "@/components/card";
-import { ListRow } from "@/components/list-row";
-import { RouteSummary } from "@/components/route-summary";
+import { ListRow } from "@/components/list/list-row";
+import { RouteSummary } from "@/components/request/route-summary";
+import { SERVICE_ICONS } from "@/components/request/services";
 import { Row } from "@/components/row";
-import { SERVICE_ICONS } from "@/components/services";
 import { StatusPill } from "@/components/status-pill";
 import { useFormats } from "@/components/use-formats";
 import { spacing } from "@/design/tokens";

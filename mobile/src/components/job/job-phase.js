@@ -5,8 +5,8 @@ import CircleX from "lucide-react-native/icons/circle-x";
 import Navigation from "lucide-react-native/icons/navigation";
 import PackageX from "lucide-react-native/icons/package-x";
 
-import { isShipment } from "@/components/services";
-import { useServiceTranslation } from "@/components/use-service-translation";
+import { isShipment } from "@/components/request/services";
+import { useServiceTranslation } from "@/components/request/use-service-translation";
 
 const ACTIVE_APPEARANCE = { tone: "live", icon: Navigation };
 const PHASE_APPEARANCES = {

@@ -1,4 +1,4 @@
-import { listWaypoints } from "@/components/waypoints";
+import { listWaypoints } from "@/components/request/waypoints";
 
 const EARTH_RADIUS_KM = 6371;
 const MINUTES_PER_HOUR = 60;

@@ -6,7 +6,7 @@ import { useAdapters } from "@/adapters";
 import { useProviderPosition } from "@/api/track-points";
 import { ChatButton } from "@/components/chat-button";
 import { EmergencyButton } from "@/components/emergency/emergency-button";
-import { MapScreen } from "@/components/map-screen";
+import { MapScreen } from "@/components/layout/map-screen";
 import { Row } from "@/components/row";
 import { ReportButton } from "@/components/trust/report-button";
 import { useJobProgress } from "@/outbox/job-progress";

@@ -1,10 +1,10 @@
 import { StyleSheet } from "react-native";
 
 import { AppText } from "@/components/app-text";
+import { useServiceTranslation } from "@/components/request/use-service-translation";
 import { Row } from "@/components/row";
 import { SchedulePill } from "@/components/shipment/shipment-pills";
 import { useAnnouncement } from "@/components/use-announcement";
-import { useServiceTranslation } from "@/components/use-service-translation";
 import { spacing } from "@/design/tokens";
 
 import { JobEta } from "./job-eta";

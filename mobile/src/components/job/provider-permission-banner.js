@@ -1,5 +1,5 @@
-import { LocationPermissionBanner } from "@/components/location-permission-banner";
-import { NotificationPermissionBanner } from "@/components/notification-permission-banner";
+import { LocationPermissionBanner } from "@/components/permissions/location-permission-banner";
+import { NotificationPermissionBanner } from "@/components/permissions/notification-permission-banner";
 import { useLocationPermission } from "@/location/use-location-permission";
 
 /** Asks for one missing permission at a time: the location, and then notifications. */

@@ -3,9 +3,9 @@ import { useState } from "react";
 import { Button } from "@/components/button";
 import { Chip } from "@/components/chip";
 import { ConfirmSheet } from "@/components/confirm-sheet";
+import { TextField } from "@/components/form/text-field";
+import { useServiceTranslation } from "@/components/request/use-service-translation";
 import { Row } from "@/components/row";
-import { TextField } from "@/components/text-field";
-import { useServiceTranslation } from "@/components/use-service-translation";
 import { spacing } from "@/design/tokens";
 
 const MAX_REASON_LENGTH = 300;

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { useJobAction } from "@/api/jobs";
 import { Button } from "@/components/button";
-import { FieldMessage } from "@/components/field-message";
+import { FieldMessage } from "@/components/form/field-message";
 import { useSecondsSince } from "@/components/use-server-time";
 import { formatDateTime } from "@/i18n/formats";
 

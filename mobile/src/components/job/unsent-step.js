@@ -5,7 +5,7 @@ import { ActivityIndicator, StyleSheet } from "react-native";
 import { Button } from "@/components/button";
 import { Card } from "@/components/card";
 import { ErrorBanner } from "@/components/error-banner";
-import { ListRow } from "@/components/list-row";
+import { ListRow } from "@/components/list/list-row";
 import { StatusPill } from "@/components/status-pill";
 import { useAnnouncement } from "@/components/use-announcement";
 import { colors } from "@/design/tokens";

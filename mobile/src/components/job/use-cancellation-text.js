@@ -1,4 +1,4 @@
-import { useServiceTranslation } from "@/components/use-service-translation";
+import { useServiceTranslation } from "@/components/request/use-service-translation";
 
 import { useOtherParty } from "./use-other-party";
 

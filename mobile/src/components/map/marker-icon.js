@@ -1,9 +1,8 @@
 import { StyleSheet, View } from "react-native";
 
+import { VEHICLE_ICONS } from "@/components/person/vehicle-icons";
+import { WaypointIcon } from "@/components/request/waypoint-icon";
 import { colors, radii, tones } from "@/design/tokens";
-
-import { VEHICLE_ICONS } from "../vehicle-icons";
-import { WaypointIcon } from "../waypoint-icon";
 
 /**
  * The view inside a map marker, anchored at its centre.

@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useRef } from "react";
 
-import { listWaypoints } from "../waypoints";
+import { listWaypoints } from "@/components/request/waypoints";
 
 function listCameraPoints({ center, fitPoints, ...route }) {
   const points = fitPoints ?? listWaypoints(route);

@@ -6,15 +6,15 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { useConfig } from "@/api/config";
+import { ErrorBanner } from "@/components/error-banner";
+import { CodeInput } from "@/components/form/code-input";
+import { Introduction } from "@/components/introduction";
+import { Screen } from "@/components/layout/screen";
+import { StatusPill } from "@/components/status-pill";
 import { getErrorMessage } from "@/i18n/error-messages";
 import { formatCountdown } from "@/i18n/formats";
 import { formatPhone } from "@/i18n/phone";
 
-import { CodeInput } from "../code-input";
-import { ErrorBanner } from "../error-banner";
-import { Introduction } from "../introduction";
-import { Screen } from "../screen";
-import { StatusPill } from "../status-pill";
 import { ResendControl } from "./resend-control";
 import { useCooldown } from "./use-cooldown";
 

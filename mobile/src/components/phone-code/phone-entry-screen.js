@@ -8,13 +8,13 @@ import { z } from "zod/v3";
 
 import { useConfig } from "@/api/config";
 import { useIsOffline } from "@/api/connection-status";
+import { createPhoneSchema } from "@/components/account/schemas";
+import { AppText } from "@/components/app-text";
+import { Button } from "@/components/button";
+import { ErrorBanner } from "@/components/error-banner";
+import { FormTextField } from "@/components/form/form-text-field";
+import { Screen } from "@/components/layout/screen";
 
-import { createPhoneSchema } from "../account/schemas";
-import { AppText } from "../app-text";
-import { Button } from "../button";
-import { ErrorBanner } from "../error-banner";
-import { FormTextField } from "../form-text-field";
-import { Screen } from "../screen";
 import { useCooldown } from "./use-cooldown";
 
 /**

@@ -1,10 +1,10 @@
 import { useTranslation } from "react-i18next";
 import { toast } from "sonner-native";
 
+import { AppText } from "@/components/app-text";
+import { Button } from "@/components/button";
 import { formatCountdown } from "@/i18n/formats";
 
-import { AppText } from "../app-text";
-import { Button } from "../button";
 import { useCooldown } from "./use-cooldown";
 
 /** Counts down to when the server allows another code, then offers to send it. */

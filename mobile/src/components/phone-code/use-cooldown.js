@@ -1,8 +1,7 @@
 import { useState } from "react";
 
 import { getServerTime } from "@/api/server-clock";
-
-import { useSecondsUntil } from "../use-server-time";
+import { useSecondsUntil } from "@/components/use-server-time";
 
 function calculateDeadline(seconds) {
   return new Date(getServerTime() + seconds * 1000).toISOString();

@@ -3,9 +3,9 @@ import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/app-text";
 import { Card } from "@/components/card";
-import { ExpandableImage } from "@/components/expandable-image";
 import { IconCircle } from "@/components/icon-circle";
-import { SERVICE_ICONS } from "@/components/services";
+import { ExpandableImage } from "@/components/photo/expandable-image";
+import { SERVICE_ICONS } from "@/components/request/services";
 import { spacing } from "@/design/tokens";
 
 import { useLoadLabel } from "./shipment-pills";

@@ -5,7 +5,7 @@ import { toast } from "sonner-native";
 
 import { useBlockedUsers, useBlockUser } from "@/api/blocks";
 import { ConfirmSheet } from "@/components/confirm-sheet";
-import { ListRow } from "@/components/list-row";
+import { ListRow } from "@/components/list/list-row";
 import { getFirstName } from "@/i18n/formats";
 
 import { UnblockButton } from "./unblock-button";

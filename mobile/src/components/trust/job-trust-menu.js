@@ -1,8 +1,8 @@
 import Flag from "lucide-react-native/icons/flag";
 import { useTranslation } from "react-i18next";
 
-import { ListRow } from "@/components/list-row";
-import { MenuCard } from "@/components/menu-card";
+import { ListRow } from "@/components/list/list-row";
+import { MenuCard } from "@/components/list/menu-card";
 
 import { BlockUserRow } from "./block-user-row";
 import { navigateToReport } from "./report-button";

@@ -2,7 +2,7 @@ import { router } from "expo-router";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { useTranslation } from "react-i18next";
 
-import { PersonSummary } from "@/components/person-summary";
+import { PersonSummary } from "@/components/person/person-summary";
 import { ScalePressable } from "@/components/scale-pressable";
 import { colors, iconSizes } from "@/design/tokens";
 

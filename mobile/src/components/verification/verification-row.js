@@ -2,8 +2,8 @@ import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 
 import { useProvider } from "@/api/provider";
+import { ListRow } from "@/components/list/list-row";
 
-import { ListRow } from "@/components/list-row";
 import { STAGE_APPEARANCES } from "./appearance";
 import { summarizeVerification } from "./checklist";
 

@@ -1,11 +1,11 @@
 import { Card } from "@/components/card";
 import { hasJobStarted } from "@/components/job/job-route";
 import { JobScreen } from "@/components/job/job-screen";
-import { NotificationPermissionBanner } from "@/components/notification-permission-banner";
-import { RouteSummary } from "@/components/route-summary";
-import { isShipment } from "@/components/services";
+import { NotificationPermissionBanner } from "@/components/permissions/notification-permission-banner";
+import { VehicleSummary } from "@/components/person/vehicle-summary";
+import { RouteSummary } from "@/components/request/route-summary";
+import { isShipment } from "@/components/request/services";
 import { ProviderLink } from "@/components/trust/provider-link";
-import { VehicleSummary } from "@/components/vehicle-summary";
 
 import { PinCard } from "./pin-card";
 import { TrackingButtons } from "./tracking-buttons";

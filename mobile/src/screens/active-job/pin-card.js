@@ -5,7 +5,7 @@ import { AppText } from "@/components/app-text";
 import { Button } from "@/components/button";
 import { Card } from "@/components/card";
 import { usePinLockMessage } from "@/components/job/use-pin-lock-message";
-import { useServiceTranslation } from "@/components/use-service-translation";
+import { useServiceTranslation } from "@/components/request/use-service-translation";
 import { spacing } from "@/design/tokens";
 import { useJobPin } from "@/state/job-pin-store";
 

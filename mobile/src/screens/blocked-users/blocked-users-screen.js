@@ -5,17 +5,17 @@ import { StyleSheet } from "react-native";
 import { useBlockedUsers } from "@/api/blocks";
 import { loadNextPage } from "@/api/paging";
 import { AppText } from "@/components/app-text";
-import { Avatar } from "@/components/avatar";
 import { Card } from "@/components/card";
 import { EmptyState } from "@/components/empty-state";
-import { ListSeparator } from "@/components/list-separator";
-import { PageStatus } from "@/components/page-status";
+import { Screen } from "@/components/layout/screen";
+import { useBottomInset } from "@/components/layout/use-bottom-inset";
+import { ListSeparator } from "@/components/list/list-separator";
+import { PageStatus } from "@/components/list/page-status";
+import { RecyclingList } from "@/components/list/recycling-list";
+import { Avatar } from "@/components/person/avatar";
 import { QueryState } from "@/components/query-state";
-import { RecyclingList } from "@/components/recycling-list";
 import { Row } from "@/components/row";
-import { Screen } from "@/components/screen";
 import { UnblockButton } from "@/components/trust/unblock-button";
-import { useBottomInset } from "@/components/use-bottom-inset";
 import { spacing } from "@/design/tokens";
 
 export function BlockedUsersScreen() {

@@ -4,10 +4,10 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, TextInput } from "react-native";
 
-import { FieldMessage } from "@/components/field-message";
-import { getFieldStyle, INPUT_APPEARANCE } from "@/components/field-style";
+import { FieldMessage } from "@/components/form/field-message";
+import { getFieldStyle, INPUT_APPEARANCE } from "@/components/form/field-style";
 import { IconButton } from "@/components/icon-button";
-import { useRecoveredPhoto } from "@/components/interrupted-pick";
+import { useRecoveredPhoto } from "@/components/photo/interrupted-pick";
 import { Row } from "@/components/row";
 import { colors, gradients, MIN_TOUCH_SIZE, spacing, typography } from "@/design/tokens";
 import { EMPTY_DRAFT, updateMessageDraft, useMessageDraft } from "@/state/message-draft-store";

@@ -6,8 +6,8 @@ import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/app-text";
 import { Button } from "@/components/button";
-import { ExpandableImage } from "@/components/expandable-image";
-import { FieldMessage } from "@/components/field-message";
+import { FieldMessage } from "@/components/form/field-message";
+import { ExpandableImage } from "@/components/photo/expandable-image";
 import { Row } from "@/components/row";
 import { colors, gradients, iconSizes, radii, spacing, tones } from "@/design/tokens";
 import { getErrorMessage } from "@/i18n/error-messages";

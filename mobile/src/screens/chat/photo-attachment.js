@@ -5,11 +5,11 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { Button } from "@/components/button";
-import { CameraDeniedBanner } from "@/components/camera-denied-banner";
-import { ExpandableImage } from "@/components/expandable-image";
 import { IconButton } from "@/components/icon-button";
+import { CameraDeniedBanner } from "@/components/permissions/camera-denied-banner";
+import { ExpandableImage } from "@/components/photo/expandable-image";
+import { usePhotoPicker } from "@/components/photo/use-photo-picker";
 import { Row } from "@/components/row";
-import { usePhotoPicker } from "@/components/use-photo-picker";
 import { spacing } from "@/design/tokens";
 
 /** Inline, not in a sheet: iOS cannot present the picker while a modal is closing. */

@@ -13,8 +13,8 @@ import { Banner } from "@/components/banner";
 import { Button } from "@/components/button";
 import { Card } from "@/components/card";
 import { ConfirmSheet } from "@/components/confirm-sheet";
-import { ListRow } from "@/components/list-row";
-import { Screen } from "@/components/screen";
+import { Screen } from "@/components/layout/screen";
+import { ListRow } from "@/components/list/list-row";
 
 const EFFECT_APPEARANCES = {
   removed: { icon: UserRoundX, tone: "error" },

@@ -9,11 +9,11 @@ import { AppText } from "@/components/app-text";
 import { Card } from "@/components/card";
 import { Chip } from "@/components/chip";
 import { EmptyState } from "@/components/empty-state";
-import { ListRow } from "@/components/list-row";
-import { MenuCard } from "@/components/menu-card";
+import { Screen } from "@/components/layout/screen";
+import { ListRow } from "@/components/list/list-row";
+import { MenuCard } from "@/components/list/menu-card";
 import { QueryState } from "@/components/query-state";
 import { Row } from "@/components/row";
-import { Screen } from "@/components/screen";
 import { useFormats } from "@/components/use-formats";
 import { spacing } from "@/design/tokens";
 

@@ -6,8 +6,8 @@ import { useMe, useUpdateMe } from "@/api/account";
 import { IdentityFields } from "@/components/account/identity-fields";
 import { identitySchema } from "@/components/account/schemas";
 import { Banner } from "@/components/banner";
-import { EditScreen } from "@/components/edit-screen";
-import { QueryScreen } from "@/components/query-screen";
+import { EditScreen } from "@/components/layout/edit-screen";
+import { QueryScreen } from "@/components/layout/query-screen";
 
 export function EditProfileScreen() {
   return (

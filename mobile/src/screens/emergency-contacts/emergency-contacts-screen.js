@@ -7,8 +7,8 @@ import { useConfig } from "@/api/config";
 import { ContactFields } from "@/components/account/contact-fields";
 import { createContactsSchema, getContactValues } from "@/components/account/schemas";
 import { AppText } from "@/components/app-text";
-import { EditScreen } from "@/components/edit-screen";
-import { QueryScreen } from "@/components/query-screen";
+import { EditScreen } from "@/components/layout/edit-screen";
+import { QueryScreen } from "@/components/layout/query-screen";
 
 export function EmergencyContactsScreen() {
   return (

@@ -8,11 +8,11 @@ import { loadNextPage } from "@/api/paging";
 import { Button } from "@/components/button";
 import { EmptyState } from "@/components/empty-state";
 import { JobCard } from "@/components/job/job-card";
-import { PageStatus } from "@/components/page-status";
+import { Screen } from "@/components/layout/screen";
+import { PageStatus } from "@/components/list/page-status";
+import { TabList } from "@/components/list/tab-list";
 import { QueryState } from "@/components/query-state";
-import { Screen } from "@/components/screen";
 import { SectionTitle } from "@/components/section-title";
-import { TabList } from "@/components/tab-list";
 import { spacing } from "@/design/tokens";
 import { useRoleStore } from "@/state/role-store";
 

@@ -6,10 +6,10 @@ import { useActiveProviderJob, useOpenJobs } from "@/api/jobs";
 import { useOpenRequests } from "@/api/requests";
 import { AppText } from "@/components/app-text";
 import { Card } from "@/components/card";
-import { LoadErrorBanner } from "@/components/connection-banner";
 import { getJobPhase } from "@/components/job/job-phase";
-import { ListRow } from "@/components/list-row";
-import { SERVICE_ICONS } from "@/components/services";
+import { LoadErrorBanner } from "@/components/layout/connection-banner";
+import { ListRow } from "@/components/list/list-row";
+import { SERVICE_ICONS } from "@/components/request/services";
 import { useFormats } from "@/components/use-formats";
 import { spacing } from "@/design/tokens";
 

@@ -4,13 +4,13 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { useSavedAddresses } from "@/api/addresses";
+import { AddressRow } from "@/components/address/address-row";
 import {
   getLocation,
   SavedAddressRow,
   useUnsavedRecentAddresses
 } from "@/components/address/saved-address";
-import { AddressRow } from "@/components/address-row";
-import { ListRow } from "@/components/list-row";
+import { ListRow } from "@/components/list/list-row";
 
 const MAX_ROW_COUNT = 3;
 

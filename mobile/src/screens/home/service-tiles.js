@@ -4,7 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { AppText } from "@/components/app-text";
 import { Card } from "@/components/card";
 import { IconCircle } from "@/components/icon-circle";
-import { SERVICE_ICONS, SERVICES } from "@/components/services";
+import { SERVICE_ICONS, SERVICES } from "@/components/request/services";
 import { spacing } from "@/design/tokens";
 
 // The window width that fits the longest word of four tiles in one row, at the default text size.

@@ -4,9 +4,9 @@ import { useTranslation } from "react-i18next";
 import { Card } from "@/components/card";
 import { ChatButton } from "@/components/chat-button";
 import { useOtherParty } from "@/components/job/use-other-party";
-import { ListRow } from "@/components/list-row";
-import { PersonSummary } from "@/components/person-summary";
-import { VehicleSummary } from "@/components/vehicle-summary";
+import { ListRow } from "@/components/list/list-row";
+import { PersonSummary } from "@/components/person/person-summary";
+import { VehicleSummary } from "@/components/person/vehicle-summary";
 
 /** The other party with their chat, their vehicle and the rating that the user gave them. */
 export function OtherPartyCard({ job }) {

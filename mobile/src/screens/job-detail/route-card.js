@@ -1,6 +1,6 @@
 import { Card } from "@/components/card";
-import { RouteMap } from "@/components/route-map";
-import { RouteSummary } from "@/components/route-summary";
+import { RouteMap } from "@/components/request/route-map";
+import { RouteSummary } from "@/components/request/route-summary";
 import { Row } from "@/components/row";
 import { StatusPill } from "@/components/status-pill";
 import { formatDistance } from "@/i18n/formats";

@@ -1,5 +1,5 @@
 import { isJobClosed } from "@/components/job/job-phase";
-import { isShipment } from "@/components/services";
+import { isShipment } from "@/components/request/services";
 
 const RIDE_STATUSES = ["assigned", "arrived", "started", "completed"];
 const SHIPMENT_STATUSES = ["assigned", "arrived", "started", "picked_up", "completed"];

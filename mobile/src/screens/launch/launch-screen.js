@@ -1,9 +1,9 @@
 import { StyleSheet, View } from "react-native";
 
 import { DialerButton } from "@/components/emergency/call-emergency-button";
+import { useBottomInset } from "@/components/layout/use-bottom-inset";
 import { Logo } from "@/components/logo";
 import { QueryState } from "@/components/query-state";
-import { useBottomInset } from "@/components/use-bottom-inset";
 import { spacing } from "@/design/tokens";
 
 /**

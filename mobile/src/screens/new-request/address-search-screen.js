@@ -2,8 +2,8 @@ import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 
 import { AddressSearch } from "@/components/address/address-search";
-import { Screen } from "@/components/screen";
-import { isShipment } from "@/components/services";
+import { Screen } from "@/components/layout/screen";
+import { isShipment } from "@/components/request/services";
 import { useRequestDraftStore } from "@/state/request-draft-store";
 
 import { useEditedWaypoint } from "./draft";

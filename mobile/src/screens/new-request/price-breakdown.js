@@ -4,7 +4,7 @@ import { StyleSheet } from "react-native";
 
 import { AppText } from "@/components/app-text";
 import { Card } from "@/components/card";
-import { ListRow } from "@/components/list-row";
+import { ListRow } from "@/components/list/list-row";
 import { Row } from "@/components/row";
 import { useFormats } from "@/components/use-formats";
 import { colors, spacing } from "@/design/tokens";

@@ -8,14 +8,14 @@ import { useCreateRequest } from "@/api/requests";
 import { Button } from "@/components/button";
 import { Card } from "@/components/card";
 import { ErrorBanner } from "@/components/error-banner";
-import { PriceInput } from "@/components/price-input";
-import { QueryScreen } from "@/components/query-screen";
-import { RouteSummary } from "@/components/route-summary";
+import { QueryScreen } from "@/components/layout/query-screen";
+import { Screen } from "@/components/layout/screen";
+import { PriceInput } from "@/components/price/price-input";
+import { usePriceForm } from "@/components/price/use-price-form";
+import { RouteSummary } from "@/components/request/route-summary";
 import { Row } from "@/components/row";
-import { Screen } from "@/components/screen";
 import { ShipmentPills } from "@/components/shipment/shipment-pills";
 import { useFormats } from "@/components/use-formats";
-import { usePriceForm } from "@/components/use-price-form";
 import { spacing } from "@/design/tokens";
 import {
   clearRequestDraft,

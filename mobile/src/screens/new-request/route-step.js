@@ -2,14 +2,14 @@ import { useState } from "react";
 
 import { useIsOffline } from "@/api/connection-status";
 import { Button } from "@/components/button";
-import { LoadErrorBanner } from "@/components/connection-banner";
-import { FieldMessage } from "@/components/field-message";
-import { ListRow } from "@/components/list-row";
-import { LocationPermissionBanner } from "@/components/location-permission-banner";
-import { MapScreen } from "@/components/map-screen";
-import { isShipment, SERVICE_ICONS } from "@/components/services";
-import { TextField } from "@/components/text-field";
-import { useServiceTranslation } from "@/components/use-service-translation";
+import { FieldMessage } from "@/components/form/field-message";
+import { TextField } from "@/components/form/text-field";
+import { LoadErrorBanner } from "@/components/layout/connection-banner";
+import { MapScreen } from "@/components/layout/map-screen";
+import { ListRow } from "@/components/list/list-row";
+import { LocationPermissionBanner } from "@/components/permissions/location-permission-banner";
+import { isShipment, SERVICE_ICONS } from "@/components/request/services";
+import { useServiceTranslation } from "@/components/request/use-service-translation";
 import { useCurrentPosition } from "@/location/use-current-position";
 import { updateRequestDraft, useRequestDraftStore } from "@/state/request-draft-store";
 

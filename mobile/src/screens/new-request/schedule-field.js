@@ -6,9 +6,9 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { getServerTime } from "@/api/server-clock";
-import { Field } from "@/components/field";
 import { Chip } from "@/components/chip";
-import { DateField } from "@/components/date-field";
+import { DateField } from "@/components/form/date-field";
+import { Field } from "@/components/form/field";
 import { Row } from "@/components/row";
 import { spacing } from "@/design/tokens";
 

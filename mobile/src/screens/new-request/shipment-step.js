@@ -4,10 +4,10 @@ import { useForm } from "react-hook-form";
 
 import { useIsUploading } from "@/api/files";
 import { Button } from "@/components/button";
-import { FormTextField } from "@/components/form-text-field";
-import { PhotoField } from "@/components/photo-field";
-import { Screen } from "@/components/screen";
-import { useServiceTranslation } from "@/components/use-service-translation";
+import { FormTextField } from "@/components/form/form-text-field";
+import { Screen } from "@/components/layout/screen";
+import { PhotoField } from "@/components/photo/photo-field";
+import { useServiceTranslation } from "@/components/request/use-service-translation";
 import { useRequestDraftStore } from "@/state/request-draft-store";
 
 import { getShipmentValues, updateShipment, useServiceForm } from "./draft";

@@ -10,11 +10,11 @@ import { useController } from "react-hook-form";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { AppText } from "@/components/app-text";
-import { Field } from "@/components/field";
 import { Card } from "@/components/card";
-import { FieldMessage } from "@/components/field-message";
+import { Field } from "@/components/form/field";
+import { FieldMessage } from "@/components/form/field-message";
+import { useServiceTranslation } from "@/components/request/use-service-translation";
 import { Row } from "@/components/row";
-import { useServiceTranslation } from "@/components/use-service-translation";
 import { iconSizes, spacing, tones } from "@/design/tokens";
 
 import { SIZE_CLASSES } from "./shipment-schema";

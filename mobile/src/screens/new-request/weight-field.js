@@ -2,7 +2,7 @@ import { useState } from "react";
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import { TextField } from "@/components/text-field";
+import { TextField } from "@/components/form/text-field";
 import { formatWeight } from "@/i18n/formats";
 import { parseWeightInput } from "@/i18n/number-input";
 

@@ -7,11 +7,11 @@ import { AppText } from "@/components/app-text";
 import { Button } from "@/components/button";
 import { Card } from "@/components/card";
 import { ChatButton } from "@/components/chat-button";
+import { VehicleSummary } from "@/components/person/vehicle-summary";
 import { Row } from "@/components/row";
 import { StatusPill } from "@/components/status-pill";
 import { ProviderLink } from "@/components/trust/provider-link";
 import { useFormats } from "@/components/use-formats";
-import { VehicleSummary } from "@/components/vehicle-summary";
 import { MIN_TOUCH_SIZE, spacing } from "@/design/tokens";
 
 /**

@@ -4,13 +4,13 @@ import { StyleSheet, View } from "react-native";
 
 import { useOffers } from "@/api/offers";
 import { Chip } from "@/components/chip";
-import { ListSeparator } from "@/components/list-separator";
-import { NotificationPermissionBanner } from "@/components/notification-permission-banner";
+import { useBottomInset } from "@/components/layout/use-bottom-inset";
+import { ListSeparator } from "@/components/list/list-separator";
+import { RecyclingList } from "@/components/list/recycling-list";
+import { NotificationPermissionBanner } from "@/components/permissions/notification-permission-banner";
 import { QueryState } from "@/components/query-state";
-import { RecyclingList } from "@/components/recycling-list";
 import { Row } from "@/components/row";
 import { useAnnouncement } from "@/components/use-announcement";
-import { useBottomInset } from "@/components/use-bottom-inset";
 import { spacing } from "@/design/tokens";
 
 import { OfferCard } from "./offer-card";

@@ -6,10 +6,10 @@ import { useTranslation } from "react-i18next";
 
 import { useAcceptOffer } from "@/api/offers";
 import { useRequest } from "@/api/requests";
-import { OutcomeScreen } from "@/components/outcome-screen";
-import { PostAgainButton } from "@/components/post-again-button";
-import { QueryScreen } from "@/components/query-screen";
-import { Screen } from "@/components/screen";
+import { OutcomeScreen } from "@/components/layout/outcome-screen";
+import { QueryScreen } from "@/components/layout/query-screen";
+import { Screen } from "@/components/layout/screen";
+import { PostAgainButton } from "@/components/request/post-again-button";
 import { StatusPill } from "@/components/status-pill";
 import { useSecondsUntil } from "@/components/use-server-time";
 import { LIMITED_FONT_SCALE } from "@/design/tokens";

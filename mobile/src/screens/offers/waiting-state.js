@@ -2,7 +2,7 @@ import Radar from "lucide-react-native/icons/radar";
 import { useTranslation } from "react-i18next";
 
 import { EmptyState } from "@/components/empty-state";
-import { RouteMap } from "@/components/route-map";
+import { RouteMap } from "@/components/request/route-map";
 
 /** Shown until the first offer. The map lets the customer check the route in the meantime. */
 export function WaitingState({ request }) {

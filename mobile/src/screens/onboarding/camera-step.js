@@ -11,8 +11,8 @@ import { queryKeys } from "@/api/query-keys";
 import { AppText } from "@/components/app-text";
 import { Button } from "@/components/button";
 import { EmptyState } from "@/components/empty-state";
-import { Screen } from "@/components/screen";
-import { usePermission } from "@/components/use-permission";
+import { Screen } from "@/components/layout/screen";
+import { usePermission } from "@/components/permissions/use-permission";
 import { colors, radii } from "@/design/tokens";
 
 import { FramingGuide } from "./framing-guide";

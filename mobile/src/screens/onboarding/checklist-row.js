@@ -12,7 +12,7 @@ import { useTranslation } from "react-i18next";
 
 import { useConfig } from "@/api/config";
 import { AppText } from "@/components/app-text";
-import { ListRow } from "@/components/list-row";
+import { ListRow } from "@/components/list/list-row";
 import { getItemPath } from "@/components/verification/checklist";
 import { iconSizes, tones } from "@/design/tokens";
 import { formatPhone } from "@/i18n/phone";

@@ -3,10 +3,10 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { Button } from "@/components/button";
-import { FieldMessage } from "@/components/field-message";
-import { MenuCard } from "@/components/menu-card";
+import { FieldMessage } from "@/components/form/field-message";
+import { Screen } from "@/components/layout/screen";
+import { MenuCard } from "@/components/list/menu-card";
 import { navigateHome } from "@/components/navigate-home";
-import { Screen } from "@/components/screen";
 import { SectionTitle } from "@/components/section-title";
 import { useAnnouncement } from "@/components/use-announcement";
 import { getItemPath, SECTIONS, summarizeVerification } from "@/components/verification/checklist";

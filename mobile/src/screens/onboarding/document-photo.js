@@ -1,6 +1,6 @@
 import { StyleSheet } from "react-native";
 
-import { ExpandableImage } from "@/components/expandable-image";
+import { ExpandableImage } from "@/components/photo/expandable-image";
 
 /** A photo in the proportions of its framing guide. A tap shows all of it. */
 export function DocumentPhoto({ shape, ...imageProps }) {

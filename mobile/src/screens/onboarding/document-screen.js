@@ -5,7 +5,7 @@ import { useForm, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod/v3";
 
-import { usePhotoPicker } from "@/components/use-photo-picker";
+import { usePhotoPicker } from "@/components/photo/use-photo-picker";
 
 import { CameraStep } from "./camera-step";
 import { InstructionsStep } from "./instructions-step";

@@ -11,10 +11,10 @@ import { StyleSheet } from "react-native";
 import { AppText } from "@/components/app-text";
 import { Banner } from "@/components/banner";
 import { Button } from "@/components/button";
-import { FieldMessage } from "@/components/field-message";
+import { FieldMessage } from "@/components/form/field-message";
 import { IconCircle } from "@/components/icon-circle";
+import { Screen } from "@/components/layout/screen";
 import { Row } from "@/components/row";
-import { Screen } from "@/components/screen";
 
 import { DocumentIllustration } from "./document-illustration";
 import { DocumentPhoto } from "./document-photo";

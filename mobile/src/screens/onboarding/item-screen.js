@@ -1,7 +1,7 @@
 import { Redirect } from "expo-router";
 
 import { useProvider } from "@/api/provider";
-import { QueryScreen } from "@/components/query-screen";
+import { QueryScreen } from "@/components/layout/query-screen";
 import { summarizeVerification } from "@/components/verification/checklist";
 
 /**

@@ -1,5 +1,5 @@
 import { useProvider } from "@/api/provider";
-import { QueryScreen } from "@/components/query-screen";
+import { QueryScreen } from "@/components/layout/query-screen";
 
 import { ChecklistScreen } from "./checklist-screen";
 import { ServiceChoiceScreen } from "./service-choice-screen";

@@ -6,11 +6,11 @@ import { StyleSheet } from "react-native";
 
 import { useSubmitDocument } from "@/api/verification";
 import { Button } from "@/components/button";
-import { DateField } from "@/components/date-field";
-import { EditScreen } from "@/components/edit-screen";
-import { FieldMessage } from "@/components/field-message";
+import { DateField } from "@/components/form/date-field";
+import { FieldMessage } from "@/components/form/field-message";
+import { EditScreen } from "@/components/layout/edit-screen";
+import { UploadProgress } from "@/components/photo/upload-progress";
 import { Row } from "@/components/row";
-import { UploadProgress } from "@/components/upload-progress";
 import { spacing } from "@/design/tokens";
 
 import { DocumentPhoto } from "./document-photo";

@@ -8,12 +8,12 @@ import { z } from "zod/v3";
 import { useUpdateProvider } from "@/api/provider";
 import { Button } from "@/components/button";
 import { ErrorBanner } from "@/components/error-banner";
-import { FieldMessage } from "@/components/field-message";
+import { FieldMessage } from "@/components/form/field-message";
 import { Introduction } from "@/components/introduction";
-import { ListRow } from "@/components/list-row";
-import { MenuCard } from "@/components/menu-card";
-import { Screen } from "@/components/screen";
-import { SERVICE_ICONS, SERVICES } from "@/components/services";
+import { Screen } from "@/components/layout/screen";
+import { ListRow } from "@/components/list/list-row";
+import { MenuCard } from "@/components/list/menu-card";
+import { SERVICE_ICONS, SERVICES } from "@/components/request/services";
 import { iconSizes, tones } from "@/design/tokens";
 
 const servicesSchema = z.object({

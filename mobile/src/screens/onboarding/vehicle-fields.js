@@ -4,11 +4,11 @@ import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/app-text";
 import { Chip } from "@/components/chip";
-import { Field } from "@/components/field";
-import { FormTextField } from "@/components/form-text-field";
-import { PhotoField } from "@/components/photo-field";
+import { Field } from "@/components/form/field";
+import { FormTextField } from "@/components/form/form-text-field";
+import { VEHICLE_ICONS } from "@/components/person/vehicle-icons";
+import { PhotoField } from "@/components/photo/photo-field";
 import { Row } from "@/components/row";
-import { VEHICLE_ICONS } from "@/components/vehicle-icons";
 import { spacing } from "@/design/tokens";
 
 export function VehicleFields({ form: { control, setFocus } }) {

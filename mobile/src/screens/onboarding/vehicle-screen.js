@@ -6,7 +6,7 @@ import { useTranslation } from "react-i18next";
 import { useUpdateVehicle } from "@/api/verification";
 import { Banner } from "@/components/banner";
 import { ConfirmSheet } from "@/components/confirm-sheet";
-import { EditScreen } from "@/components/edit-screen";
+import { EditScreen } from "@/components/layout/edit-screen";
 
 import { ItemScreen } from "./item-screen";
 import { VehicleFields } from "./vehicle-fields";

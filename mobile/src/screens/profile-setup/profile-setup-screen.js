@@ -17,8 +17,8 @@ import { SignOutButton } from "@/components/account/sign-out-button";
 import { AppText } from "@/components/app-text";
 import { Button } from "@/components/button";
 import { ErrorBanner } from "@/components/error-banner";
+import { Screen } from "@/components/layout/screen";
 import { QueryState } from "@/components/query-state";
-import { Screen } from "@/components/screen";
 import { spacing } from "@/design/tokens";
 
 export function ProfileSetupScreen() {

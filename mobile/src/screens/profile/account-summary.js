@@ -2,8 +2,8 @@ import { StyleSheet, View } from "react-native";
 
 import { useConfig } from "@/api/config";
 import { AppText } from "@/components/app-text";
-import { Avatar } from "@/components/avatar";
-import { RatingSummary } from "@/components/rating-summary";
+import { Avatar } from "@/components/person/avatar";
+import { RatingSummary } from "@/components/person/rating-summary";
 import { Row } from "@/components/row";
 import { spacing } from "@/design/tokens";
 import { formatPhone } from "@/i18n/phone";

@@ -8,10 +8,10 @@ import { useTranslation } from "react-i18next";
 
 import { useMe } from "@/api/account";
 import { SignOutButton } from "@/components/account/sign-out-button";
-import { ListRow } from "@/components/list-row";
-import { MenuCard } from "@/components/menu-card";
+import { Screen } from "@/components/layout/screen";
+import { ListRow } from "@/components/list/list-row";
+import { MenuCard } from "@/components/list/menu-card";
 import { QueryState } from "@/components/query-state";
-import { Screen } from "@/components/screen";
 import { VerificationRow } from "@/components/verification/verification-row";
 import { useRoleStore } from "@/state/role-store";
 

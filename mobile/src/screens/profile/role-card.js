@@ -6,7 +6,7 @@ import { useTranslation } from "react-i18next";
 
 import { Button } from "@/components/button";
 import { Card } from "@/components/card";
-import { ListRow } from "@/components/list-row";
+import { ListRow } from "@/components/list/list-row";
 import { setRole, useRoleStore } from "@/state/role-store";
 
 const ROLE_ICONS = { customer: MapPinned, provider: CarFront };

@@ -4,15 +4,15 @@ import { StyleSheet, View } from "react-native";
 
 import { useProviderCredentials } from "@/api/offers";
 import { AppText } from "@/components/app-text";
-import { Avatar } from "@/components/avatar";
 import { Card } from "@/components/card";
-import { ExpandableImage } from "@/components/expandable-image";
-import { MenuCard } from "@/components/menu-card";
+import { Screen } from "@/components/layout/screen";
+import { MenuCard } from "@/components/list/menu-card";
+import { Avatar } from "@/components/person/avatar";
+import { RatingSummary } from "@/components/person/rating-summary";
+import { VehicleSummary } from "@/components/person/vehicle-summary";
+import { ExpandableImage } from "@/components/photo/expandable-image";
 import { QueryState } from "@/components/query-state";
-import { RatingSummary } from "@/components/rating-summary";
-import { Screen } from "@/components/screen";
 import { BlockUserRow } from "@/components/trust/block-user-row";
-import { VehicleSummary } from "@/components/vehicle-summary";
 import { spacing } from "@/design/tokens";
 import { formatWeight } from "@/i18n/formats";
 

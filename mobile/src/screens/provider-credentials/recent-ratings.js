@@ -2,8 +2,8 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/app-text";
+import { STAR_COUNTS, StarIcon } from "@/components/person/star-icon";
 import { Row } from "@/components/row";
-import { STAR_COUNTS, StarIcon } from "@/components/star-icon";
 import { colors, spacing } from "@/design/tokens";
 import { formatDate } from "@/i18n/formats";
 

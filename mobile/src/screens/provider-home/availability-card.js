@@ -7,7 +7,7 @@ import { Banner } from "@/components/banner";
 import { Card } from "@/components/card";
 import { ErrorBanner } from "@/components/error-banner";
 import { ProviderPermissionBanner } from "@/components/job/provider-permission-banner";
-import { ListRow } from "@/components/list-row";
+import { ListRow } from "@/components/list/list-row";
 import { colors, spacing } from "@/design/tokens";
 import { useLocationPermission } from "@/location/use-location-permission";
 

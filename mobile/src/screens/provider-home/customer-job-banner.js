@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { useOpenJobs } from "@/api/jobs";
 import { Banner } from "@/components/banner";
-import { SERVICE_ICONS } from "@/components/services";
+import { SERVICE_ICONS } from "@/components/request/services";
 
 /** Keeps the user's active job as a customer, and its emergency button, one tap away. */
 export function CustomerJobBanner() {

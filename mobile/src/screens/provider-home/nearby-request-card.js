@@ -3,7 +3,7 @@ import Hourglass from "lucide-react-native/icons/hourglass";
 import { useTranslation } from "react-i18next";
 
 import { Card } from "@/components/card";
-import { RequestOverview } from "@/components/request-overview";
+import { RequestOverview } from "@/components/request/request-overview";
 import { StatusPill } from "@/components/status-pill";
 import { useFormats } from "@/components/use-formats";
 

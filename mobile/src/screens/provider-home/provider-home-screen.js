@@ -1,8 +1,8 @@
 import { useTranslation } from "react-i18next";
 
 import { useProvider } from "@/api/provider";
+import { Screen } from "@/components/layout/screen";
 import { QueryState } from "@/components/query-state";
-import { Screen } from "@/components/screen";
 
 import { NearbyRequestList } from "./nearby-request-list";
 import { RadiusButton } from "./radius-button";

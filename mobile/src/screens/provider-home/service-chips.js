@@ -4,7 +4,7 @@ import { toast } from "sonner-native";
 
 import { useUpdateProvider } from "@/api/provider";
 import { Chip } from "@/components/chip";
-import { SERVICES } from "@/components/services";
+import { SERVICES } from "@/components/request/services";
 import { useAsyncAction } from "@/components/use-async-action";
 import { spacing } from "@/design/tokens";
 

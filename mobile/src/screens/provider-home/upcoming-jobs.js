@@ -8,7 +8,7 @@ import { Button } from "@/components/button";
 import { Card } from "@/components/card";
 import { isJobUpcoming } from "@/components/job/job-phase";
 import { SetOffButton, useCanSetOff } from "@/components/job/set-off-button";
-import { ListRow } from "@/components/list-row";
+import { ListRow } from "@/components/list/list-row";
 import { useFormats } from "@/components/use-formats";
 import { spacing } from "@/design/tokens";
 

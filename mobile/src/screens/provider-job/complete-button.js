@@ -2,13 +2,13 @@ import { useState } from "react";
 import { useController, useForm } from "react-hook-form";
 
 import { Button } from "@/components/button";
-import { FieldMessage } from "@/components/field-message";
+import { FieldMessage } from "@/components/form/field-message";
 import { AgreedPrice } from "@/components/job/agreed-price";
-import { PhotoInput } from "@/components/photo-input";
-import { isShipment } from "@/components/services";
+import { PhotoInput } from "@/components/photo/photo-input";
+import { usePhotoPicker } from "@/components/photo/use-photo-picker";
+import { isShipment } from "@/components/request/services";
+import { useServiceTranslation } from "@/components/request/use-service-translation";
 import { Sheet } from "@/components/sheet";
-import { usePhotoPicker } from "@/components/use-photo-picker";
-import { useServiceTranslation } from "@/components/use-service-translation";
 import { getErrorMessage } from "@/i18n/error-messages";
 import { completeJob } from "@/outbox/job-progress";
 

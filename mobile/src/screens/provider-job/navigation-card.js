@@ -7,8 +7,8 @@ import { AppText } from "@/components/app-text";
 import { Button } from "@/components/button";
 import { Card } from "@/components/card";
 import { listDestinations } from "@/components/job/job-route";
+import { WaypointIcon } from "@/components/request/waypoint-icon";
 import { Row } from "@/components/row";
-import { WaypointIcon } from "@/components/waypoint-icon";
 import { colors, iconSizes, spacing } from "@/design/tokens";
 import { setPassedStopCount, usePassedStopCount } from "@/state/ride-progress-store";
 

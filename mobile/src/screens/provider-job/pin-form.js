@@ -4,9 +4,9 @@ import { useIsOffline } from "@/api/connection-status";
 import { useJobAction } from "@/api/jobs";
 import { AppText } from "@/components/app-text";
 import { Button } from "@/components/button";
-import { CodeInput } from "@/components/code-input";
+import { CodeInput } from "@/components/form/code-input";
 import { usePinLockMessage } from "@/components/job/use-pin-lock-message";
-import { useServiceTranslation } from "@/components/use-service-translation";
+import { useServiceTranslation } from "@/components/request/use-service-translation";
 import { getErrorMessage } from "@/i18n/error-messages";
 
 const PIN_LENGTH = 4;

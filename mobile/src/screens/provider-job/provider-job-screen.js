@@ -6,10 +6,10 @@ import { hasJobStarted } from "@/components/job/job-route";
 import { JobScreen } from "@/components/job/job-screen";
 import { ProviderPermissionBanner } from "@/components/job/provider-permission-banner";
 import { TimelineButton } from "@/components/job/timeline-button";
-import { PersonSummary } from "@/components/person-summary";
-import { RequestNotes } from "@/components/request-notes";
-import { RouteSummary } from "@/components/route-summary";
-import { isShipment } from "@/components/services";
+import { PersonSummary } from "@/components/person/person-summary";
+import { RequestNotes } from "@/components/request/request-notes";
+import { RouteSummary } from "@/components/request/route-summary";
+import { isShipment } from "@/components/request/services";
 import { ShipmentCard } from "@/components/shipment/shipment-card";
 import { useOptimisticJob } from "@/outbox/job-progress";
 

@@ -3,8 +3,8 @@ import { StyleSheet } from "react-native";
 
 import { AppText } from "@/components/app-text";
 import { Card } from "@/components/card";
-import { ExpandableImage } from "@/components/expandable-image";
 import { AgreedPrice } from "@/components/job/agreed-price";
+import { ExpandableImage } from "@/components/photo/expandable-image";
 
 /** The price and proof photo of a successful job, or the reason why the job failed. */
 export function OutcomeCard({ job }) {

@@ -3,10 +3,10 @@ import { Redirect } from "expo-router";
 import { useJob } from "@/api/jobs";
 import { useJobPhase } from "@/components/job/job-phase";
 import { useOtherParty } from "@/components/job/use-other-party";
-import { OutcomeScreen } from "@/components/outcome-screen";
-import { QueryScreen } from "@/components/query-screen";
+import { OutcomeScreen } from "@/components/layout/outcome-screen";
+import { QueryScreen } from "@/components/layout/query-screen";
+import { useServiceTranslation } from "@/components/request/use-service-translation";
 import { ReportButton } from "@/components/trust/report-button";
-import { useServiceTranslation } from "@/components/use-service-translation";
 
 import { HelpActions } from "./help-actions";
 import { RatingForm } from "./rating-form";

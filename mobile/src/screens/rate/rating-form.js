@@ -6,15 +6,15 @@ import { z } from "zod/v3";
 
 import { useRateJob } from "@/api/jobs";
 import { AppText } from "@/components/app-text";
-import { Avatar } from "@/components/avatar";
 import { Button } from "@/components/button";
-import { FormTextField } from "@/components/form-text-field";
+import { FormTextField } from "@/components/form/form-text-field";
 import { useJobPhase } from "@/components/job/job-phase";
 import { useOtherParty } from "@/components/job/use-other-party";
+import { Screen } from "@/components/layout/screen";
 import { navigateHome } from "@/components/navigate-home";
-import { Screen } from "@/components/screen";
+import { Avatar } from "@/components/person/avatar";
+import { useServiceTranslation } from "@/components/request/use-service-translation";
 import { ReportButton } from "@/components/trust/report-button";
-import { useServiceTranslation } from "@/components/use-service-translation";
 import { spacing } from "@/design/tokens";
 
 import { HelpActions } from "./help-actions";

@@ -1,10 +1,10 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import { FieldMessage } from "@/components/field-message";
+import { FieldMessage } from "@/components/form/field-message";
+import { STAR_COUNTS, StarIcon } from "@/components/person/star-icon";
 import { Row } from "@/components/row";
 import { ScalePressable } from "@/components/scale-pressable";
-import { STAR_COUNTS, StarIcon } from "@/components/star-icon";
 import { spacing } from "@/design/tokens";
 
 /** Five stars. `value` is 0 until one is chosen. */

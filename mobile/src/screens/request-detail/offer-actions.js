@@ -10,7 +10,7 @@ import { AppText } from "@/components/app-text";
 import { Button } from "@/components/button";
 import { ErrorBanner } from "@/components/error-banner";
 import { IconButton } from "@/components/icon-button";
-import { PriceForm } from "@/components/price-form";
+import { PriceForm } from "@/components/price/price-form";
 import { Row } from "@/components/row";
 import { Sheet } from "@/components/sheet";
 import { useFormats } from "@/components/use-formats";

@@ -6,7 +6,7 @@ import { useWithdrawOffer } from "@/api/offers";
 import { Button } from "@/components/button";
 import { Card } from "@/components/card";
 import { ConfirmSheet } from "@/components/confirm-sheet";
-import { ListRow } from "@/components/list-row";
+import { ListRow } from "@/components/list/list-row";
 import { useAnnouncement } from "@/components/use-announcement";
 import { useFormats } from "@/components/use-formats";
 

@@ -9,10 +9,10 @@ import { z } from "zod/v3";
 
 import { useSaveAddress } from "@/api/addresses";
 import { MAX_NAME_LENGTH } from "@/components/account/schemas";
-import { AddressRow } from "@/components/address-row";
+import { AddressRow } from "@/components/address/address-row";
 import { Button } from "@/components/button";
 import { ErrorBanner } from "@/components/error-banner";
-import { FormTextField } from "@/components/form-text-field";
+import { FormTextField } from "@/components/form/form-text-field";
 import { Sheet } from "@/components/sheet";
 
 const presetAddressSchema = z.object({});

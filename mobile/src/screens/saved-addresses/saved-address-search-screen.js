@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import { AddressSearch } from "@/components/address/address-search";
 import { getLocation } from "@/components/address/saved-address";
 import { Button } from "@/components/button";
-import { Screen } from "@/components/screen";
+import { Screen } from "@/components/layout/screen";
 
 import { SaveAddressSheet } from "./save-address-sheet";
 import { useEditedAddress } from "./use-edited-address";

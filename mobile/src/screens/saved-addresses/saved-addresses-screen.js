@@ -6,9 +6,9 @@ import { useSavedAddresses } from "@/api/addresses";
 import { SavedAddressRow } from "@/components/address/saved-address";
 import { AppText } from "@/components/app-text";
 import { Button } from "@/components/button";
-import { MenuCard } from "@/components/menu-card";
+import { Screen } from "@/components/layout/screen";
+import { MenuCard } from "@/components/list/menu-card";
 import { QueryState } from "@/components/query-state";
-import { Screen } from "@/components/screen";
 
 import { EditableAddressRow } from "./editable-address-row";
 

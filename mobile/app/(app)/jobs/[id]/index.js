@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from "expo-router";
 
 import { useJob } from "@/api/jobs";
-import { QueryScreen } from "@/components/query-screen";
+import { QueryScreen } from "@/components/layout/query-screen";
 import { ActiveJobScreen } from "@/screens/active-job/active-job-screen";
 import { ProviderJobScreen } from "@/screens/provider-job/provider-job-screen";
 
