@@ -47,11 +47,15 @@ module.exports = defineConfig([
   { rules: { "import/named": "error" } },
   {
     files: ["mobile/**"],
-    settings: { "import/resolver": { typescript: { project: "mobile/jsconfig.json" } } }
+    settings: {
+      "import/resolver": { typescript: { project: path.join(__dirname, "mobile/jsconfig.json") } }
+    }
   },
   {
     files: ["staff/**"],
-    settings: { "import/resolver": { typescript: { project: "staff/jsconfig.json" } } }
+    settings: {
+      "import/resolver": { typescript: { project: path.join(__dirname, "staff/jsconfig.json") } }
+    }
   },
   {
     files: ["mobile/index.js", "mobile/{app,src}/**/*.js"],

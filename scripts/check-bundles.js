@@ -3,7 +3,8 @@ const assert = require("node:assert/strict");
 const { readFileSync, statSync } = require("node:fs");
 const path = require("node:path");
 
-const MAX_BUNDLE_BYTES = 7_500_000;
+// An export without source maps embeds 1.25 MB of debug data, and must stay under 7.5 MB too.
+const MAX_BUNDLE_BYTES = 6_200_000;
 // The root of zod is Zod 4, which bundles all its locales. The app imports "zod/v3".
 const OVERSIZED_SOURCE = /\/zod\/v4\/|\/lucide-react-native\.m?js$/;
 const NON_PRODUCTION_SOURCE = /^\/mobile\/(dev|test)\/|^\/mobile\/.*__tests__/;
